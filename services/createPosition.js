@@ -1,0 +1,46 @@
+// The position that the screens show. It has a store of its own, so that a new fix redraws only what shows it.
+import { createStore } from 'zustand/vanilla';
+
+import { PHONE_RESOLUTION_M } from '../constants/monitoring';
+import { bestFix } from '../utils/fixes';
+
+export function createPosition({ locator, permissions, clock }) {
+  const store = createStore(() => ({ fix: null }));
+  let isWanted = false;
+  let feed = null;
+
+  function startFeed() {
+    const mine = { stopping: null };
+    const show = (fix) => {
+      if (feed === mine && bestFix([fix], clock.now())) store.setState({ fix });
+    };
+    mine.stopping = locator.followFixes(show).catch(() => {
+      // Dropped, so that the next foreground check starts it again.
+      if (feed === mine) feed = null;
+    });
+    locator.getFix(PHONE_RESOLUTION_M).then(show);
+    return mine;
+  }
+
+  function update() {
+    const { location } = permissions.store.getState();
+    const canLocate = location?.isSwitchedOn && location.level !== 'none';
+    if (!canLocate) store.setState({ fix: null });
+    if (isWanted && canLocate) {
+      feed ??= startFeed();
+    } else {
+      feed?.stopping.then((stop) => stop?.());
+      feed = null;
+    }
+  }
+
+  permissions.store.subscribe(update);
+
+  return {
+    store,
+    setFollowing(isFollowing) {
+      isWanted = isFollowing;
+      update();
+    },
+  };
+}

@@ -1,0 +1,89 @@
+// The one path of every wake: geofence events, location updates, edits and the foreground checks.
+import { createStore } from 'zustand/vanilla';
+
+import { ZONE_ID } from '../../constants/monitoring';
+import { bestFix, isFreshFix, isGoodFix, reachOf } from '../../utils/fixes';
+import { surveyPins } from '../../utils/pins';
+import { slotsOn } from '../../utils/regionPlan';
+import { createAlerter } from './createAlerter';
+import { createRegistrar } from './createRegistrar';
+import { createWakeQueue } from './createWakeQueue';
+
+const isEnteredIn = (marks, id) => Boolean(marks.get(id)?.isEntered);
+
+/** A late Enter from a wider circle says nothing about the present one. */
+const enterIdsOf = (events, radiusMeters) =>
+  new Set(
+    events
+      .filter((event) => event.type === 'enter' && event.placeId !== ZONE_ID)
+      .filter((event) => !(event.radiusMeters > reachOf(radiusMeters)))
+      .map((event) => Number(event.placeId)),
+  );
+
+export function createMonitor({ repository, permissions, locator, notifier, clock, platform, onAlerted }) {
+  const store = createStore(() => ({ eligibleCount: null, failure: null }));
+  const raiseAlerts = createAlerter({ record: repository.alerts, notifier, onAlerted });
+  const registrar = createRegistrar({ record: repository.plan, locator, platform });
+  const currentMarks = () => repository.alerts.peek().marks;
+
+  async function locate(events, { radiusMeters }) {
+    const asked = bestFix([await locator.getFix(reachOf(radiusMeters))], clock.now());
+    if (isGoodFix(asked, radiusMeters, clock.now())) return asked;
+    return bestFix([asked, ...events.map((event) => event.fix)], clock.now());
+  }
+
+  async function check(events, { location, notifications }, found) {
+    // Read again: the user may have edited something while the position was being found.
+    const watchlist = await repository.readWatchlist();
+    const { settings, count } = watchlist;
+    const usesRegions = count > 0 && location.level === 'always';
+    if (!usesRegions) await registrar.stop();
+    if (count === 0 || location.level === 'none') return { eligibleCount: count, failure: null };
+
+    const now = clock.now();
+    const lastOrigin = await registrar.readOrigin();
+    const fix = isFreshFix(found, now) || found?.timestamp > (lastOrigin?.timestamp ?? 0) ? found : null;
+    const origin = fix ? { ...fix, isGood: isGoodFix(fix, settings.radiusMeters, now) } : lastOrigin;
+
+    // If the alert state cannot be read, raiseAlerts reports it, and the regions are planned without it.
+    const { marks: marksBefore } = await repository.alerts.read().catch(repository.alerts.peek);
+    const enterIds = enterIdsOf(events, settings.radiusMeters);
+    const pins = surveyPins(watchlist.pins, origin, {
+      withinMeters: settings.radiusMeters,
+      ids: new Set([...enterIds, ...marksBefore.keys()]),
+      extraCount: slotsOn(platform) + 1,
+    });
+
+    const means = { canNotify: notifications.isGranted, readNames: watchlist.readNames };
+    const [alerting] = await Promise.allSettled([raiseAlerts({ pins, enterIds, fix, settings, now }, means)]);
+    const failure = alerting.status === 'rejected' ? 'check-failed' : null;
+    if (!usesRegions) return { eligibleCount: count, failure };
+
+    const marks = currentMarks();
+    const hasCrossings = pins.some(({ id }) => isEnteredIn(marks, id) !== isEnteredIn(marksBefore, id));
+    const isForced = events.some((event) => event.type === 'resume');
+    const situation = { watchlist, location, pins, marks, origin, hasFix: fix !== null, hasCrossings, isForced };
+    return { eligibleCount: count, failure: (await registrar.update(situation)) ?? failure };
+  }
+
+  async function runWake(takeEvents) {
+    let events;
+    try {
+      // The events are taken after this read, by when the rest of their burst has arrived.
+      const { settings, count } = await repository
+        .exclusively(repository.readWatchlist)
+        .finally(() => (events = takeEvents()));
+      if (events.some((event) => event.type === 'error')) registrar.noteError();
+      const access = await permissions.read();
+      const canLocate = count > 0 && access.location.level !== 'none' && access.location.isSwitchedOn;
+      // Outside the lock: this can take seconds, and edits must not wait for it.
+      const fix = canLocate ? await locate(events, settings) : null;
+      store.setState(await repository.exclusively(() => check(events, access, fix)));
+    } catch {
+      store.setState({ failure: 'check-failed' });
+    }
+  }
+
+  const isEntered = (placeId) => isEnteredIn(currentMarks(), Number(placeId));
+  return { store, wake: createWakeQueue({ clock, runWake, isEntered }) };
+}
