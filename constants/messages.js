@@ -11,6 +11,7 @@ export const ERROR_MESSAGES = {
   'endless-pages': "Couldn't read this list. Google kept sending the same page. Try again later.",
   'already-imported': 'You already have this list.',
   cancelled: 'Cancelled.',
+  'nothing-copied': 'There is nothing to paste. Copy the link in Google Maps first.',
   'name-missing': 'Give the list a name.',
   gone: "That's no longer in your lists.",
   'save-failed': "Couldn't save, so nothing was changed. Check your phone's free space and try again.",

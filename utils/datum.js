@@ -3,6 +3,8 @@ import gcoord from 'gcoord';
 
 import { metersBetween } from './distance';
 
+export const DATUM_SHIFT_MAX_M = 1000;
+
 function shift({ latitude, longitude }, from, to) {
   const [x, y] = gcoord.transform([longitude, latitude], from, to);
   return { latitude: y, longitude: x };

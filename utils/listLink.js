@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 /**
- * @typedef {{kind: 'list', id: string} | {kind: 'short', url: string} | {kind: 'not-a-list' | 'invalid'}} ListLink
+ * @typedef {{kind: 'list', id: string, url: string} | {kind: 'short', url: string} | {kind: 'not-a-list' | 'invalid'}} ListLink
  */
 
 const INVALID = { kind: 'invalid' };
@@ -59,7 +59,7 @@ export function judgeUrl(address, wrappings = 0) {
   if (google[1] !== 'maps' && !/^\/(?:maps|local)(?:\/|$)/i.test(path)) return INVALID;
   if (OTHER_PATH.test(path)) return NOT_A_LIST;
   const id = (LIST_PATH.exec(path) ?? LIST_DATA.exec(path + unescapeAscii(url.search)))?.[1];
-  return listIdSchema.safeParse(id).success ? { kind: 'list', id } : NOT_A_LIST;
+  return listIdSchema.safeParse(id).success ? { kind: 'list', id, url: listUrlOf(id) } : NOT_A_LIST;
 }
 
 function judgeWord(word) {

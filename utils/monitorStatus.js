@@ -7,11 +7,20 @@ import { PROBLEM_MESSAGES } from '../constants/messages';
  * @param {{eligibleCount: number | null, failure: string | null}} monitor `eligibleCount` is null until a wake ends
  * @returns {{
  *   mode: 'off' | 'blocked' | 'starting' | 'idle' | 'foreground' | 'watching',
+ *   canMonitor: boolean,
  *   watchedCount: number,
  *   problems: (keyof typeof PROBLEM_MESSAGES)[],
  * }}
  */
 export function monitorStatusOf(isEnabled, { location, notifications }, { eligibleCount, failure }) {
+  if (!location) {
+    return {
+      mode: isEnabled ? 'starting' : 'off',
+      canMonitor: true,
+      watchedCount: 0,
+      problems: failure ? [failure] : [],
+    };
+  }
   const isDenied = location.level === 'none';
   const isOn = isEnabled && !isDenied;
   const canLocate = location.isSwitchedOn && !isDenied;
@@ -26,10 +35,10 @@ export function monitorStatusOf(isEnabled, { location, notifications }, { eligib
   };
   const problems = Object.keys(PROBLEM_MESSAGES).filter((problem) => found[problem]);
 
-  const unwatched = (mode) => ({ mode, watchedCount: 0, problems });
-  if (!isOn) return unwatched('off');
-  if (problems.some((problem) => problem !== 'background-denied')) return unwatched('blocked');
-  if (eligibleCount === null) return unwatched('starting');
-  if (eligibleCount === 0) return unwatched('idle');
-  return { mode: location.level === 'always' ? 'watching' : 'foreground', watchedCount: eligibleCount, problems };
+  const status = (mode, watchedCount = 0) => ({ mode, canMonitor: !isDenied, watchedCount, problems });
+  if (!isOn) return status('off');
+  if (problems.some((problem) => problem !== 'background-denied')) return status('blocked');
+  if (eligibleCount === null) return status('starting');
+  if (eligibleCount === 0) return status('idle');
+  return status(location.level === 'always' ? 'watching' : 'foreground', eligibleCount);
 }

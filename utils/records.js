@@ -47,7 +47,7 @@ export const listSchema = z.object({
 });
 /** @typedef {z.infer<typeof listSchema>} PlaceList */
 
-const toAllowedRadius = (meters) =>
+export const toAllowedRadius = (meters) =>
   Math.min(RADIUS_MAX_M, Math.max(RADIUS_MIN_M, Math.round(meters / RADIUS_STEP_M) * RADIUS_STEP_M));
 
 export const settingsSchema = z.object({

@@ -1,7 +1,7 @@
 // Import and refresh as the user goes through them. Each step rejects with an AppError.
 import { AppError } from '../../utils/errors';
 import { importedMessage, refreshedMessage, shortfallsOf } from '../../utils/importReport';
-import { listUrlOf, readListLink } from '../../utils/listLink';
+import { readListLink } from '../../utils/listLink';
 import { fetchedListSchema } from '../../utils/records';
 
 /**
@@ -25,9 +25,8 @@ export function createImporter({ fetchList, library, network }) {
      * @returns {Promise<{draft: Draft} | {existing: import('../../utils/records').PlaceList}>}
      */
     async preview(text, signal) {
-      const link = readListLink(text);
-      const url = link.kind === 'list' ? listUrlOf(link.id) : link.url;
-      if (!url) throw new AppError(link.kind);
+      const { kind, url } = readListLink(text);
+      if (!url) throw new AppError(kind);
       const known = await library.findListFrom(url);
       if (known) return { existing: known };
 

@@ -69,7 +69,7 @@ export function createListFetcher(getText, retryPauseMs = RETRY_PAUSE_MS) {
 
   return async function fetchList(url, { signal } = {}) {
     const link = readListLink(url);
-    if (link.kind !== 'list' && link.kind !== 'short') throw new AppError(link.kind);
+    if (!link.url) throw new AppError(link.kind);
     const id = link.id ?? (await followShortLink(link.url, signal));
 
     const { name, emoji, rows, isBlank, missingCount } = await readFullest(id, signal);

@@ -1,0 +1,68 @@
+import { memo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useAction } from '../../hooks/useAction';
+import { useAppParts } from '../../hooks/useAppParts';
+import Control from '../Control';
+import Glyph from '../Glyph';
+import PlaceSummary from '../place/PlaceSummary';
+import SwipeAction from './SwipeAction';
+
+/** Both swipe actions are also reachable without swiping: by the check mark, and in the Place Sheet. */
+export default memo(function PlaceRow({ place, onOpen, onDelete }) {
+  const { library } = useAppParts();
+  const swipeable = useRef(null);
+  const [isSwiped, setSwiped] = useState(false);
+  const [toggleVisited] = useAction(() => library.setVisited(place.id, !place.visited));
+
+  function handleSwipedVisit() {
+    swipeable.current.close();
+    toggleVisited();
+  }
+
+  function handleSwipedDelete() {
+    swipeable.current.close();
+    onDelete(place.id);
+  }
+
+  return (
+    <View className="mx-5 mb-2 overflow-hidden rounded-card">
+      <Swipeable
+        ref={swipeable}
+        overshootLeft={false}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => setSwiped(true)}
+        onSwipeableClose={() => setSwiped(false)}
+        renderLeftActions={() => (
+          <SwipeAction
+            isShown={isSwiped}
+            icon={place.visited ? 'arrow-undo' : 'checkmark'}
+            label={place.visited ? 'Not visited' : 'Visited'}
+            onPress={handleSwipedVisit}
+          />
+        )}
+        renderRightActions={() => (
+          <SwipeAction isShown={isSwiped} isDanger icon="trash" label="Delete" onPress={handleSwipedDelete} />
+        )}
+      >
+        <View className="flex-row items-center rounded-card border border-hairline bg-card pr-1 pl-3">
+          <PlaceSummary place={place} onPress={() => isSwiped || onOpen(place.id)} />
+          <Control
+            role="checkbox"
+            label={`Visited: ${place.name}`}
+            aria-checked={place.visited}
+            onPress={() => isSwiped || toggleVisited()}
+            className="items-center justify-center self-stretch"
+          >
+            <Glyph
+              name={place.visited ? 'checkmark-circle' : 'ellipse-outline'}
+              size={26}
+              tone={place.visited ? 'accent' : 'track'}
+            />
+          </Control>
+        </View>
+      </Swipeable>
+    </View>
+  );
+});

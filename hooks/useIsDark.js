@@ -1,0 +1,3 @@
+import { useUniwind } from 'uniwind';
+
+export const useIsDark = () => useUniwind().theme === 'dark';

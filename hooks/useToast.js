@@ -1,0 +1,5 @@
+import { use } from 'react';
+
+import { ToastContext } from '../components/contexts/ToastContext';
+
+export const useToast = () => use(ToastContext);
