@@ -31,6 +31,7 @@ const FIRST_STATE = {
 
   /** The running process's services, or null. */
   app: null,
+  launches: 0,
   regions: [],
   tray: [],
   sent: [],
@@ -82,7 +83,8 @@ export function createSimulatedPhone({ disk = new Map(), fetchList, assemble = c
       return () => listeners.delete(listener);
     };
     process = { isAlive: true, listeners, listen };
-    setState({ app: assemble(createStandIns({ store, storage, fetchList, counts, currentFix, setRegions }, process)) });
+    const app = assemble(createStandIns({ store, storage, fetchList, counts, currentFix, setRegions }, process));
+    setState({ app, launches: getState().launches + 1 });
   }
 
   /** One call per event, none waiting for the one before. A new process also gets the replay. */
@@ -116,7 +118,9 @@ export function createSimulatedPhone({ disk = new Map(), fetchList, assemble = c
 
   /** The phone gets a position fix, `afterMs` later. */
   async function moveTo({ latitude, longitude }, afterMs = 0) {
-    setState({ position: { latitude, longitude }, now: getState().now + afterMs });
+    const before = getState();
+    const hasMoved = latitude !== before.position.latitude || longitude !== before.position.longitude;
+    setState({ position: hasMoved ? { latitude, longitude } : before.position, now: before.now + afterMs });
     const { position, platform, now } = getState();
     const events = [
       ...(canFence() ? geofences.crossingsAt(position, platform) : []),
@@ -124,7 +128,7 @@ export function createSimulatedPhone({ disk = new Map(), fetchList, assemble = c
     ];
     if (events.length > 0) counts.wakes += 1;
     send(events);
-    if (currentFix()) emit('fix', currentFix());
+    if (hasMoved && currentFix()) emit('fix', currentFix());
     emit('time', now);
     await settle();
   }
@@ -145,6 +149,14 @@ export function createSimulatedPhone({ disk = new Map(), fetchList, assemble = c
     kill,
     settle,
     lock: () => set({ isLocked: true }),
+
+    /** The user comes back from another app, such as the system settings. */
+    async returnToApp() {
+      emit('presence', false);
+      emit('presence', true);
+      await settle();
+    },
+
     advance: (ms) => moveTo(getState().position, ms),
 
     /** Sends events of the caller's own making: late, doubled or out of order. */

@@ -1,0 +1,9 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Pinnear simulator',
+  slug: 'pinnear-simulator',
+  version,
+  platforms: ['web'],
+  web: { favicon: '../assets/icons/icon.png' },
+};

@@ -1,0 +1,5 @@
+@import '../global.css';
+@import 'leaflet/dist/leaflet.css';
+
+@source '../components';
+@source '../views';
