@@ -13,8 +13,9 @@ const SLIDE = { duration: 180 };
 /**
  * A sheet for Screen's `sheet` slot. It is drawn in the screen rather than in a Modal: an alert opens one in the middle
  * of a navigation, when iOS may refuse to present anything, and toasts must show above it.
+ * `isHeld` stops a tap outside from closing it.
  */
-export default function BottomSheet({ label, onClose, hasOwnScroll, isHeld, children }) {
+export default function BottomSheet({ label, onClose, hasOwnScroll, isHeld, isUndimmed, children }) {
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(RISE_DP);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -50,10 +51,10 @@ export default function BottomSheet({ label, onClose, hasOwnScroll, isHeld, chil
         aria-label="Close"
         disabled={isHeld}
         onPress={onClose}
-        className="absolute inset-0 bg-scrim"
+        className={`absolute inset-0 ${isUndimmed ? '' : 'bg-scrim'}`}
       />
       <Animated.View style={[{ flexShrink: 1 }, slide]}>
-        <View className="shrink rounded-t-sheet border-t border-hairline bg-card">
+        <View className="shrink rounded-t-sheet border-t border-hairline bg-card shadow-soft">
           <GestureDetector gesture={drag}>
             <View collapsable={false} className="items-center pt-3 pb-5">
               <View className="h-1 w-10 rounded-full bg-track" />

@@ -10,6 +10,7 @@ export default function EraseSheet({ onClose }) {
         title="Delete all data?"
         detail="Every list, visit and setting is removed from this phone. Your lists in Google Maps stay as they are. This can't be undone."
         confirmLabel="Delete everything"
+        isCancelFirst
         onConfirm={eraseEverything}
         onCancel={onClose}
       />

@@ -25,7 +25,7 @@ export default function TextField({ label, icon, error, value, onChangeText, ...
           onBlur={() => setFocused(false)}
           placeholderTextColor={muted}
           maxFontSizeMultiplier={2}
-          className="max-h-32 min-h-12 min-w-0 flex-1 py-3 font-regular text-[16px] text-strong web:outline-none"
+          className="max-h-32 min-h-12 min-w-0 flex-1 py-3 font-regular text-[16px] text-strong web:resize-none web:outline-none"
           {...props}
         />
         {value !== '' && (

@@ -8,13 +8,13 @@ export const ONBOARDING_STEPS = [
     instructions: [
       { icon: 'bookmark', text: 'In Google Maps, tap You (or Saved) and open a list.' },
       { icon: 'share-social', text: 'Tap Share, allow link sharing, and copy the link.' },
-      { icon: 'add-circle', text: 'Back in Pinnear, tap + and paste it.' },
+      { icon: 'add-circle', text: 'Back in Pinnear, tap the + button and paste the link.' },
     ],
   },
   {
     tone: 'violet',
     icon: 'walk',
-    title: 'Get a nudge when one is near',
+    title: 'Get a nudge nearby',
     text: "Keep your phone in your pocket. Pinnear tells you once when you come close to a place that you haven't visited, then stays quiet.",
   },
   {
@@ -42,7 +42,7 @@ export const ONBOARDING_STEPS = [
   {
     tone: 'green',
     icon: 'phone-portrait',
-    title: 'Even with your phone locked',
+    title: "Even when it's locked",
     text: 'Choose "Always" or "Allow all the time" next. Without it, you get alerts only while Pinnear is open.',
     permission: 'background',
     action: 'Allow all the time',

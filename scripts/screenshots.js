@@ -15,7 +15,7 @@ const options = {
 };
 
 runCommand({ usage, options }, (_, { size, out }) =>
-  withSimulator([], async (open) => {
+  withSimulator(['--no-dev'], async (open) => {
     const [width, height] = size.split('x').map(Number);
     for (const colorScheme of ['light', 'dark']) {
       const sim = await open({ colorScheme, viewport: { width, height }, deviceScaleFactor: 2 });

@@ -7,6 +7,7 @@ const WORD =
   /[a-z0-9&]+|[\u30a1-\u30fa\u30fc]+|[\u3041-\u3096]+|[\u3400-\u9fff]+|[\uac00-\ud7a3]+|[\u2600-\u27bf\u{1f300}-\u{1faff}]/gu;
 const UNSPACED = /[\u3041-\u9fff\uac00-\ud7a3]+/g;
 const PHRASE_MAX_WORDS = 3;
+const COMPOUND_MIN_CHARS = 3;
 const FRAGMENT_MAX_CHARS = 6;
 
 /** Every way of writing a keyword that would match the text. Looking these up is far cheaper than trying each keyword. */
@@ -15,7 +16,10 @@ function forEachForm(text, visit) {
   words.forEach((word, index) => {
     for (const form of word.endsWith('s') ? [word, word.slice(0, -1)] : [word]) {
       visit(form);
-      for (let start = 0; start < form.length; start += 1) visit(`*${form.slice(start)}`);
+      visit(`*${form}`);
+      // What stands before the ending must be long enough to be a word too: "Stadtpark" is a park, "Spark" is not.
+      const firstStart = /^[a-z]/.test(form) ? COMPOUND_MIN_CHARS : 1;
+      for (let start = firstStart; start < form.length; start += 1) visit(`*${form.slice(start)}`);
     }
     let phrase = word;
     for (const next of words.slice(index + 1, index + PHRASE_MAX_WORDS)) visit((phrase += `_${next}`));

@@ -14,7 +14,7 @@ const CLUSTER_RADIUS_DP = 44;
 // Places that still overlap here are in one building. Their cluster opens as a list.
 const ZOOM_MAX = 18;
 // Markers are ready a little beyond the edge, so that a short pan shows no gap.
-const OVERSCAN = 0.65;
+const OVERSCAN = 0.56;
 
 /** Changes whenever a place may have been added, removed or moved. */
 export const layoutKeyOf = (lists) => lists.map((list) => [list.id, list.placeCount, list.lastRefreshedAt]).join();
@@ -58,8 +58,7 @@ export function clusterPlaces(laidOut) {
       // Google's map reports a negative width while the date line is in view.
       const span = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
       const [across, down] = [span * OVERSCAN, latitudeDelta * OVERSCAN];
-      // A map that was asked for a whole zoom level can land a hair short of it.
-      const zoom = Math.floor(Math.log2((360 * widthDp) / (TILE_DP * span)) + 0.1);
+      const zoom = Math.round(Math.log2((360 * widthDp) / (TILE_DP * span)));
       const box = [longitude - across, latitude - down, longitude + across, latitude + down];
       return index.getClusters(box, Math.min(zoom, ZOOM_MAX)).map((feature) => markerOf(lists, feature));
     },

@@ -32,6 +32,7 @@ export default function DashboardScreen({ navigation }) {
         </>
       }
     >
+      <ProblemBanners />
       {unreadableLists.map(({ id, name }) => (
         <NoticeBanner
           key={id}
@@ -42,7 +43,6 @@ export default function DashboardScreen({ navigation }) {
       ))}
       {lists.length > 0 && (
         <>
-          <ProblemBanners />
           <MonitoringTile />
           <NearestTile lists={lists} onOpen={(placeId) => navigation.navigate('Map', { placeId })} />
           <ListGrid lists={lists} onOpen={(listId) => navigation.navigate('ListDetail', { listId })} />
@@ -53,7 +53,7 @@ export default function DashboardScreen({ navigation }) {
           <EmptyNote
             icon="add"
             title="Import your first list"
-            detail="Paste the share link of a Google Maps list. Pinnear tells you when one of its places is near."
+            detail="Paste the share link of a Google Maps list, and hear when its places are near."
           />
         </Card>
       )}

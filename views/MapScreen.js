@@ -30,7 +30,7 @@ function MapVisit({ focusId, onImport }) {
   const stackSheet = stack && <StackSheet places={stack} onOpen={handleOpen} onClose={() => setStack(null)} />;
   const hasMap = Boolean(MapSurface) && lists.length > 0;
   return (
-    <Screen sheet={open ? <PlaceSheet {...open} onClose={() => setOpenId(null)} /> : stackSheet}>
+    <Screen sheet={open ? <PlaceSheet {...open} isUndimmed onClose={() => setOpenId(null)} /> : stackSheet}>
       {hasMap ? (
         <PlaceMap
           lists={shownLists}

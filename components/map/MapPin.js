@@ -10,12 +10,12 @@ const shortCount = (count) => (count < 1000 ? count : `${Math.floor(count / 1000
 /** The face of a marker, 44 dp square, centred on its position. */
 export default function MapPin({ marker, isSelected }) {
   const { place, count } = marker;
-  const [grey, mixed] = useColors('visited', 'snow');
+  const [grey, mixed] = useColors('visited', 'teal-end');
   const size = isSelected ? 'size-11' : place ? 'size-8' : 'size-10';
   return (
     <View className="size-11 items-center justify-center">
       <View
-        className={`items-center justify-center rounded-full ${size} ${place ? 'border-2 border-snow' : 'border-2 border-ink'}`}
+        className={`items-center justify-center rounded-full border-2 border-snow ${size}`}
         style={{ backgroundColor: place?.visited ? grey : (marker.color ?? mixed) }}
       >
         {place ? (

@@ -11,7 +11,7 @@ import NavigatorMenu from './NavigatorMenu';
 import PlaceFacts from './PlaceFacts';
 
 /** With `isOnlyDeleting` it opens at the question, for a row's swipe action. */
-export default function PlaceSheet({ place, list, isOnlyDeleting = false, onClose }) {
+export default function PlaceSheet({ place, list, isOnlyDeleting = false, isUndimmed, onClose }) {
   const { library, handoff } = useAppParts();
   const [isDeleting, setDeleting] = useState(isOnlyDeleting);
   const [navigators, setNavigators] = useState(null);
@@ -19,7 +19,7 @@ export default function PlaceSheet({ place, list, isOnlyDeleting = false, onClos
   const [handleShare] = useAction(() => handoff.share(place));
 
   return (
-    <BottomSheet label={place.name} onClose={onClose}>
+    <BottomSheet label={place.name} isUndimmed={isUndimmed} onClose={onClose}>
       {navigators && <NavigatorMenu navigators={navigators} onDone={() => setNavigators(null)} />}
       {isDeleting && (
         <DeletePrompt

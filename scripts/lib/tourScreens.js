@@ -12,7 +12,7 @@ export async function tourScreens(sim, atScreen) {
   await tap('Next');
   await stop('onboarding-privacy', 'stays on your phone');
   for (const name of ['Next', 'Allow notifications', 'Allow location']) await tap(name);
-  await stop('onboarding-permission', 'Even with your phone locked');
+  await stop('onboarding-permission', "Even when it's locked");
   await tap('Allow all the time');
   await stop('dashboard-empty', 'Import your first list');
   await tap('Map');
