@@ -17,6 +17,12 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: PHONE_TESTS.map((folder) => `${folder}**/*.test.js`),
       resolver: 'react-native-worklets/jest/resolver',
+      // Its compiled build has lost the marks by which Babel finds its worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      },
       setupFiles: ['<rootDir>/test/support/setUpNativeUi.js'],
       transformIgnorePatterns: [
         '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|uniwind/src|supercluster|kdbush)',

@@ -51,6 +51,9 @@ export function createServices(adapters) {
     readClipboard: linker.readClipboard,
     openSystemSettings: linker.openAppSettings,
 
+    /** Tries again whatever could not be read, for the screens and for the monitor. */
+    reopen: () => Promise.all([library.open(), heal()]),
+
     /** The way out of one of PROBLEM_MESSAGES. */
     remedy: (problem) => (remedies[problem] ?? heal)(),
 

@@ -19,7 +19,7 @@ const OTHER_PATH = /^\/maps\/(?:place|search|dir|d)\//i;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Only the characters that a link can hold, so that quotes, brackets and Japanese text around it end it.
 const WORD = /[\w.~:/?#@!$&*+,;=%-]+/g;
-const LINK_START = /https?:\/\/|(?:^|[^\w.@/=-])(?=[a-z]+(?:\.[a-z]+){1,3}\/)/i;
+const LINK_START = /https?:\/\/|(?:^|[^\w.@/=-])(?=[a-z]+(?:\.[a-z]+){1,3}[/?])/i;
 const CLOSING_MARKS = '.,;:!?*~';
 
 const webUrlSchema = z.url({ protocol: /^https?$/ });

@@ -6,7 +6,7 @@ import { AppError } from './errors';
 import { latitudeSchema, longitudeSchema } from './records';
 import { oneLine } from './text';
 
-export const PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 /** The request for one page of a list. `hl` is fixed because it changes the places' names. */
 export function pageUrlOf(listId, token) {

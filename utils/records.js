@@ -86,8 +86,8 @@ export const fetchedListSchema = z.object({
   /** The list's own address, whichever link led to it. */
   sourceUrl: z.url().optional(),
   emoji: z.string().nullable().default(null),
-  /** Rows that Google declared and did not send. */
-  missingCount: z.int().default(0),
+  /** Rows that Google declared and did not send. Null if it declared no count. */
+  missingCount: z.int().nullable().default(0),
   /** Rows that came without a usable position. */
   unusableCount: z.int().default(0),
 });

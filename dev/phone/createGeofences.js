@@ -12,6 +12,8 @@ const UPDATE_ACCURACY_M = 1000;
 
 const enterMetersOf = (region) => Math.max(region.radiusMeters, SMALLEST_ENTER_M);
 const wantsExit = (region) => region.placeId === ZONE_ID;
+// The app subscribes to Enter for places only, which iOS ignores.
+const wantsEnter = (region, platform) => platform === 'ios' || region.placeId !== ZONE_ID;
 const eventFor = (type, { placeId, radiusMeters }) => ({ type, placeId, radiusMeters });
 
 export function createGeofences() {
@@ -36,7 +38,9 @@ export function createGeofences() {
     /** What the system sends after each registration and each process start. */
     replay: (platform) =>
       regions
-        .filter((region) => platform === 'ios' || inside.has(region) || wantsExit(region))
+        .filter((region) =>
+          inside.has(region) ? wantsEnter(region, platform) : platform === 'ios' || wantsExit(region),
+        )
         .map((region) => eventFor(inside.has(region) ? 'enter' : 'exit', region)),
 
     crossingsAt: (position, platform) =>
@@ -44,7 +48,7 @@ export function createGeofences() {
         const pastEdge = metersBetween(position, region) - enterMetersOf(region);
         if (pastEdge <= 0 && !inside.has(region)) {
           inside.add(region);
-          return [eventFor('enter', region)];
+          return wantsEnter(region, platform) ? [eventFor('enter', region)] : [];
         }
         const hasLeft = pastEdge > SYSTEMS[platform].exitPastMeters && inside.delete(region);
         return hasLeft && wantsExit(region) ? [eventFor('exit', region)] : [];

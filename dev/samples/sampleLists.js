@@ -44,7 +44,7 @@ export const SAMPLE_LISTS = [
   {
     code: 'DenseParis',
     name: 'Dense Paris',
-    places: inventPlaces({ seed: 1, centre: CENTRE, spreadMeters: 2500, count: 400 }),
+    places: inventPlaces({ seed: 1, centre: CENTRE, spreadMeters: 2500, count: 300 }),
   },
   {
     code: 'TenThousand',

@@ -6,6 +6,8 @@ export class UsageError extends Error {}
 export async function runCommand({ usage, options }, main) {
   try {
     const { positionals, values } = parseArgs({
+      // Pasted text can begin with a dash, which the space keeps from being read as an option.
+      args: process.argv.slice(2).map((arg) => (/^-[^=]*\s/.test(arg) ? ` ${arg}` : arg)),
       options: { ...options, help: { type: 'boolean' } },
       allowPositionals: true,
     });

@@ -9,6 +9,8 @@ import { pageUrlOf, readListReply } from '../../utils/listReply';
  * @typedef {(url: string, signal?: AbortSignal) => Promise<{status: number, url: string, body: string}>} GetText
  */
 
+// Five times what the longest list needs, in case Google sends smaller pages than it is asked for.
+const PAGES_MAX = 100;
 const UNTITLED = 'Untitled list';
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -21,7 +23,8 @@ export function createListFetcher(getText, retryPauseMs = RETRY_PAUSE_MS) {
   async function followShortLink(url, signal) {
     let reply = await getText(url, signal);
     // A link that was made moments ago can answer 404 once.
-    if (reply.status === 404) reply = await pause(retryPauseMs).then(() => getText(url, signal));
+    if (reply.status === 404 && judgeUrl(reply.url).kind === 'short')
+      reply = await pause(retryPauseMs).then(() => getText(url, signal));
     const link = judgeUrl(reply.url);
     if (link.kind === 'list') return link.id;
     const hasLedElsewhere = link.kind === 'not-a-list' || (link.kind === 'invalid' && reply.status === 200);
@@ -45,18 +48,19 @@ export function createListFetcher(getText, retryPauseMs = RETRY_PAUSE_MS) {
       rows.push(...fresh.slice(0, LIST_PLACES_MAX + 1));
       fresh.forEach((row) => seenLinks.add(row?.mapsUrl));
       if (Math.max(page.declaredCount, rows.length) > LIST_PLACES_MAX) throw new AppError('list-too-long');
-      if (seenTokens.has(page.nextToken)) throw new AppError('endless-pages');
-      if (!page.nextToken || fresh.length === 0) break;
+      if (!page.nextToken) break;
+      if (seenTokens.has(page.nextToken) || seenTokens.size + 1 === PAGES_MAX) throw new AppError('endless-pages');
       seenTokens.add(page.nextToken);
     }
     const isBlank = rows.length === 0 && first.declaredCount !== 0;
-    return { ...first, rows, isBlank, missingCount: Math.max(0, first.declaredCount - rows.length) };
+    const missingCount = first.declaredCount === null ? null : Math.max(0, first.declaredCount - rows.length);
+    return { ...first, rows, isBlank, missingCount };
   }
 
   /** Under load Google can send fewer rows than it declares. Asks once more, and keeps the fuller answer. */
   async function readFullest(id, signal) {
     const first = await readPages(id, signal);
-    if (first.missingCount === 0 && !first.isBlank) return first;
+    if (first.missingCount === 0) return first;
     try {
       await pause(retryPauseMs);
       const second = await readPages(id, signal);

@@ -32,9 +32,7 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
     return bestFix([asked, ...events.map((event) => event.fix)], clock.now());
   }
 
-  async function check(events, { location, notifications }, found) {
-    // Read again: the user may have edited something while the position was being found.
-    const watchlist = await repository.readWatchlist();
+  async function check(watchlist, events, { location, notifications }, found) {
     const { settings, count } = watchlist;
     const usesRegions = count > 0 && location.level === 'always';
     if (!usesRegions) await registrar.stop();
@@ -61,8 +59,7 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
 
     const marks = currentMarks();
     const hasCrossings = pins.some(({ id }) => isEnteredIn(marks, id) !== isEnteredIn(marksBefore, id));
-    const isForced = events.some((event) => event.type === 'resume');
-    const situation = { watchlist, location, pins, marks, origin, hasFix: fix !== null, hasCrossings, isForced };
+    const situation = { watchlist, location, pins, marks, origin, hasFix: fix !== null, hasCrossings, events };
     return { eligibleCount: count, failure: (await registrar.update(situation)) ?? failure };
   }
 
@@ -73,12 +70,15 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
       const { settings, count } = await repository
         .exclusively(repository.readWatchlist)
         .finally(() => (events = takeEvents()));
-      if (events.some((event) => event.type === 'error')) registrar.noteError();
       const access = await permissions.read();
       const canLocate = count > 0 && access.location.level !== 'none' && access.location.isSwitchedOn;
       // Outside the lock: this can take seconds, and edits must not wait for it.
       const fix = canLocate ? await locate(events, settings) : null;
-      store.setState(await repository.exclusively(() => check(events, access, fix)));
+      await repository.exclusively(async () => {
+        // Read again, in case of an edit meanwhile. If that brought the first places, its own wake will find a position.
+        const watchlist = await repository.readWatchlist();
+        if (count > 0 || watchlist.count === 0) store.setState(await check(watchlist, events, access, fix));
+      });
     } catch {
       store.setState({ failure: 'check-failed' });
     }

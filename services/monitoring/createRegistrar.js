@@ -21,13 +21,14 @@ export function createRegistrar({ record, locator, platform }) {
     /** Where the registered regions were planned from. */
     readOrigin: async () => (await recall()).origin,
 
-    /** The phone says that it is not watching. Registering again at once could loop, so that waits for the next cause. */
-    noteError() {
-      hasFailed = true;
-    },
-
     /** @returns {Promise<'registration-failed' | 'no-position' | null>} */
-    async update({ watchlist, location, pins, marks, origin, hasFix, hasCrossings, isForced }) {
+    async update({ watchlist, location, pins, marks, origin, hasFix, hasCrossings, events }) {
+      const heard = (...types) => events.some(({ type }) => types.includes(type));
+      hasFailed ||= heard('error');
+      // No call tells what the phone really watches, hence every resume. A failure is never retried on the events that
+      // a registration itself sets off, which could loop.
+      const isForced = heard('resume') || (hasFailed && heard('move', 'tick', 'edit'));
+
       const { radiusMeters } = watchlist.settings;
       // Regions die silently while location is off or approximate, so a change there counts like an edit.
       const basis = [
