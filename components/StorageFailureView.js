@@ -9,14 +9,14 @@ import PillButton from './PillButton';
 
 /** Shown when the stored data cannot be opened. Starting over is the user's choice, never the app's. */
 export default function StorageFailureView() {
-  const { library } = useAppParts();
+  const { reopen } = useAppParts();
   const error = useLibrary((state) => state.error);
   const [isErasing, setErasing] = useState(false);
   return (
     <FailureView
       title="Can't open your places"
       detail={messageFor(error)}
-      onRetry={() => library.open()}
+      onRetry={reopen}
       sheet={isErasing && <EraseSheet onClose={() => setErasing(false)} />}
     >
       <PillButton kind="plain" label="Delete all data" onPress={() => setErasing(true)} />

@@ -49,7 +49,7 @@ export default function DashboardScreen({ navigation }) {
         </>
       )}
       {lists.length + unreadableLists.length === 0 && (
-        <Card label="Import your first list" onPress={handleImport}>
+        <Card onPress={handleImport}>
           <EmptyNote
             icon="add"
             title="Import your first list"

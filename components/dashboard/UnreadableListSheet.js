@@ -7,10 +7,10 @@ import PillButton from '../PillButton';
 import SheetTitle from '../SheetTitle';
 
 export default function UnreadableListSheet({ listId, onClose }) {
-  const { library } = useAppParts();
+  const { library, reopen } = useAppParts();
   const [handleDelete] = useAction(() => library.deleteList(listId));
-  const [handleRetry] = useAction(async () => {
-    await library.open();
+  const [handleRetry, isRetrying] = useAction(async () => {
+    await reopen();
     if (library.store.getState().unreadableLists.some(({ id }) => id === listId)) throw new AppError('read-failed');
   });
   return (
@@ -20,7 +20,7 @@ export default function UnreadableListSheet({ listId, onClose }) {
         It is still on your phone, untouched. If trying again never helps, delete it and import it afresh. Its visited
         marks go with it.
       </AppText>
-      <PillButton label="Try again" onPress={handleRetry} />
+      <PillButton label="Try again" isBusy={isRetrying} onPress={handleRetry} />
       <PillButton kind="danger" label="Delete list" onPress={handleDelete} />
     </BottomSheet>
   );

@@ -30,20 +30,23 @@ export default memo(function PlaceRow({ place, onOpen, onDelete }) {
     <View className="mx-5 mb-2 overflow-hidden rounded-card">
       <Swipeable
         ref={swipeable}
-        overshootLeft={false}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => setSwiped(true)}
         onSwipeableClose={() => setSwiped(false)}
-        renderLeftActions={() => (
-          <SwipeAction
-            isShown={isSwiped}
-            icon={place.visited ? 'arrow-undo' : 'checkmark'}
-            label={place.visited ? 'Not visited' : 'Visited'}
-            onPress={handleSwipedVisit}
-          />
-        )}
+        // Both on one side: Swipeable lays its right actions over its left ones, where they swallow the taps.
         renderRightActions={() => (
-          <SwipeAction isShown={isSwiped} isDanger icon="trash" label="Delete" onPress={handleSwipedDelete} />
+          <View className="w-48 flex-row gap-2 pl-2">
+            {isSwiped && (
+              <>
+                <SwipeAction
+                  icon={place.visited ? 'arrow-undo' : 'checkmark'}
+                  label={place.visited ? 'Not visited' : 'Visited'}
+                  onPress={handleSwipedVisit}
+                />
+                <SwipeAction isDanger icon="trash" label="Delete" onPress={handleSwipedDelete} />
+              </>
+            )}
+          </View>
         )}
       >
         <View className="flex-row items-center rounded-card border border-hairline bg-card pr-1 pl-3">
