@@ -30,7 +30,7 @@ export default function SlabScreen({ title, actions, hasSky, sheet, children }) 
         {actions ?? <View className="w-11" />}
       </View>
       {/* Pulled up, so that cards scroll under the slab's corners instead of being cut off below them. */}
-      <ScrollView className="-mt-8" keyboardShouldPersistTaps="handled">
+      <ScrollView className="-mt-8" automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
         <View className="gap-3 px-5 pt-12" style={{ paddingBottom: insets.bottom + 24 }}>
           {children}
         </View>

@@ -7,23 +7,26 @@
 // Case and accents do not matter.
 
 const EATERIES = `
-  adega arroceria asador backer *backer *backerei backhaus *backhaus backstube bakehouse bakery bakeshop bistro
-  bistrot bouchon boulangerie brasseria brasserie bubble_tea bufete buffet *cafe cafe cafecito cafetaria cafeteria
-  caffe canteen cantina cantine cantinetta cevicheria chocolaterie chophouse churrascaria churrasqueira churreria
-  cocina coffee coffeehouse comedor conditorei confeitaria confiteria cozinha creamery creperia creperie cucina
-  cuisine deli delicatessen diner eatery eisdiele espresso fast_food focacceria food_court food_hall forneria forno
-  friggitoria friterie gasthaus *gaststatte gaststatte gelataria gelateria glacerie gourmet *grill grill grille
-  hamburgueria hamburgueseria heladeria hostaria ice_cream *imbiss juice_bar kaffee kaffeehaus kantine kitchen
-  konditorei *kuche lanchonete luncheonette marisqueira marisqueria mensa meson osteria padaria panaderia panetteria
+  adega antojitos arepera arroceria asador *backer *backerei *backhaus backstube bakehouse bakery bakeshop *bistro
+  bistrot bocateria bouchon boulangerie braceria brasseria brasserie bubble_tea bufete buffet burgerhaus *cafe
+  cafecito cafetaria cafeteria caffe caffeteria caffetteria canteen cantina cantine cantinetta casa_de_cha
+  casa_de_pasto cevicheria chiringuito chocolateria chocolaterie chophouse churrascaria churrasqueira churreria
+  cocina coffee coffeehouse coffeeshop comedor commissary conditorei confeitaria confiteria cozinha creamery creperia
+  creperie croissanteria croissanterie cucina cuisine deli delicatessen diner doceria eatery eisdiele espresso
+  estaminet fast_food focacceria fonda food_court food_hall forneria forno freiduria friggitoria friterie gasthaus
+  *gaststatte gelataria gelateria glacerie gourmet *grill grille grillhaus hamburgueria hamburgueseria heladeria
+  hostaria hosteria ice_cream *imbiss juice_bar kaffee kaffeehaus *kantine kitchen *konditorei *kuche lanchonete
+  leitaria loncheria luncheonette marisqueira marisqueria mensa meson noodlery osteria padaria panaderia panetteria
   panificadora panificio paninoteca parrilla pastelaria pasteleria pasticceria pastificio patisserie petisqueira
-  petisqueria piadineria pizzaria pizzeria pulperia ratskeller restaurant *restaurant restaurante resto ristorante
-  roaster roastery *rosterei rosticceria rotisserie salad_bar salon_de_the sandwicherie smokehouse snack snack_bar
-  spaghetteria steakhouse street_food taberna takeaway taperia tapiocaria taqueria tasca tasquinha taverna tea_house
-  tea_room teahouse traiteur trattoria viennoiserie wirtshaus
+  petisqueria piadineria pizzahaus pizzaria pizzeria pulperia pupuseria ratskeller *restaurant restaurante resto
+  ristorante ristoro roaster roastery roasting rodizio *rosterei rosticceria rotisserie salad_bar saladerie
+  salao_de_cha salon_de_the sandwicherie smokehouse snack snack_bar sorveteria spaghetteria speisehaus speiselokal
+  steakhaus steakhouse street_food taberna takeaway taperia tapiocaria taqueria tasca tasco tasquinha taverna
+  tea_house tea_room teahouse traiteur trattoria viennoiserie wirtshaus
   *レストラン* *カフェ* *コーヒー* *珈琲* *喫茶* *食堂* *料理* *キッチン* *ダイニング* *ビストロ* *ベーカリー*
   *トラットリア* *割烹* *茶屋* *茶房* *餐厅* *餐廳* *餐馆* *餐館* *饭馆* *饭庄* *菜馆* *面馆* *酒楼* *酒家* *咖啡*
-  *茶馆* *茶楼* *小吃* *快餐* *美食* *厨房* *小馆* *食事* *台所* *料亭* *茶寮* *菓子* *飯店* *食府* *餐饮*
-  *小厨* *茶社* *饺子馆*
+  *茶馆* *茶楼* *小吃* *快餐* *美食* *厨房* *小馆* *食事* *台所* *料亭* *茶寮* *菓子* *飯店* *食府* *餐饮* *小厨*
+  *茶社* *饺子馆* *ピッツェリア* *オステリア* *リストランテ* *ブラッスリー* *パティスリー* *菜館* *茶餐* *大排档*
   *식당* *레스토랑* *카페* *커피* *베이커리* *빵집* *분식* *맛집* *음식점* *제과* *다방*`;
 
 const MUSEUMS = `
@@ -32,63 +35,80 @@ const MUSEUMS = `
   *박물관* *미술관*`;
 
 const DISHES = `
-  arepa bagel banh_mi barbecue bbq bento bifana birria biryani boba bread brioche brunch burger burrito *cake ceviche
-  cheeseburger chicken churros cookie couscous crepe croissant curry dessert dim_sum doner donut doughnut dumpling
-  eis empanada falafel fish_&_chips francesinha frango gelados gelato gyoza gyros halal hamburgers helados hot_pot
-  hotpot hummus kebab kebap kuchen masala noodle oyster paella pancake pasta pasteis pastry petiscos pho pie pintxos
-  pizza poke pollo ramen salad sandwich sandwiches schnitzel seafood shawarma soba soup souvlaki steak suppen sushi
-  taco tandoori tapas tempura teriyaki thai tonkatsu udon vegan waffle wok *wurst yakitori
+  acai arepa bagel banh banh_mi bao barbecue bbq bento bibimbap bifana birria biryani boba bread brezel brioche brot
+  brunch burger burrito cachorro *cake cannoli carnitas ceviche chaat cheeseburger cheesesteak chicken churrasco
+  churros cookie couscous crepe crepes croissant curry dessert dim_sum dimsum donburi *doner donut dosa doughnut
+  dumpling durum eis empanada falafel fish_&_chips focaccia fondue francesinha frango fries frites galette gelados
+  gelato gnocchi gyoza gyro gyros hahnchen halal hamburgers helados hot_dog hot_pot hotdog hotpot hummus kabob *kebab
+  *kebap kofte kuchen lahmacun laksa lasagna latte macaron maki masala matcha meze mezze momo moules muffin naan
+  nachos nasi noodle omakase oyster pad_thai paella pancake panini parrillada pasta pasteis pastries pastry petiscos
+  pho piadina picanha pie pintxos pita *pizza poke pollo pommes prego pretzel pupusa quesadilla raclette ramen ramyun
+  risotto robata salad sandes sandwich sandwiches satay schnitzel seafood shabu shawarma soba soup souvlaki spaghetti
+  steak suppen sushi taco tamales tandoor tandoori tapas tempura teppanyaki teriyaki thai tikka tiramisu tonkatsu
+  *torte tortilla udon vegan waffel waffle wok wonton *wurst yakiniku yakitori
   *寿司* *すし* *鮨* *ラーメン* *らーめん* *らぁめん* *麺* *そば* *蕎麦* *うどん* *焼肉* *焼鳥* *焼き* *やきとり*
   *とんかつ* *天ぷら* *うなぎ* *カレー* *餃子* *丼* *定食* *中華* *ピザ* *バーガー* *ステーキ* *パスタ* *しゃぶ*
   *弁当* *涮* *饺子* *包子* *拉面* *米线* *麻辣* *汉堡* *披萨* *比萨* *牛肉* *粥* *菜 *面 *饭 *牛タン* *串*
   *ホルモン* *もつ* *鍋* *おでん* *甘味* *ケーキ* *烤* *锅* *奶茶* *烧肉* *海鲜* *馄饨* *家常* *蛋糕* *甜品* *豆浆*
-  *饼* *鸭* *鸡* *鱼
+  *饼* *鸭* *鸡* *鱼 *ピッツァ* *タコス* *ケバブ* *サンドイッチ* *ドーナツ* *クレープ* *ジンギスカン* *ちゃんこ*
+  *ちゃんぽん* *つけめん* *かつ* *天婦羅* *鰻* *寿し* *ずし* *鮮魚* *やきとん* *ぎょうざ* *めん* *めし*
   *국수* *냉면* *갈비* *치킨* *김밥* *국밥* *삼겹살* *떡볶이* *횟집* *만두* *불고기* *족발* *곱창*`;
 
 const BARS = `
-  ale alehouse aperitivo bar beer bier biere *biergarten bierhaus bierkeller biersalon *bierstube birreria birrificio
-  boteco botequim bourbon *brau brauerei brauhaus brewery brewing brewpub buvette cerveceria cerveja cervejaria
-  cerveza choperia cocktail cocktailbar cocteleria discoteca distillery enoteca gastropub gin izakaya karaoke *klause
-  *kneipe ktv lounge mezcal mezcaleria night_club nightclub pub rum saloon *schanke sidreria speakeasy sportsbar
-  tap_room taproom tasting_room tavern vermuteria vineria vinoteca weinbar weinkeller weinlokal weinstube whiskey
-  whisky wine winery
+  ale alehouse aperitif aperitivo bar bar_a_vin beer beer_hall beerbar beerhall bier bierbar biercafe biere
+  *biergarten bierhaus bierkeller biersalon *bierstube birreria birrificio boteco botequim bourbon *brau brauerei
+  brauhaus brewery brewhouse brewing brewpub buvette cabaret cave_a_vin cerveceria cerveja cervejaria cerveza
+  choperia cidery cocktail cocktailbar cocteleria destille discoteca discotheque distillery enoteca gastropub gin
+  hookah izakaya karaoke kiezbar *klause *kneipchen *kneipe ktv lounge meadery mezcal mezcaleria musikbar nachtclub
+  night_club nightclub pub rum saloon *schanke schankwirtschaft shisha sidreria speakeasy sportsbar tanzbar tap_house
+  tap_room taphouse taproom tasting_room tavern trinkhalle vermuteria vineria vinoteca wein_bar weinbar weinkeller
+  weinlokal weinstube whiskey whisky wine winebar winery
   バー バル パブ *ワインバー* *居酒屋* *酒場* *立ち飲み* *立呑* *ビール* *ビアホール* *スナック* *酒吧* *酒馆* *酒廊*
-  *啤酒* *精酿* *クラブ *ラウンジ* *吧
+  *啤酒* *精酿* *クラブ *ラウンジ* *吧 *stübl
   바 펍 *술집* *포차* *주점* *호프* *맥주* *와인바* *이자카야*`;
 
 const LODGINGS = `
-  agriturismo albergo albergue alojamento apartamento apartment appartement appartment auberge_de_jeunesse b&b bnb
-  boarding_house campground camping campingplatz campsite chambres_d_hotes ferienwohnung gastehaus gite guest_house
-  guesthouse *herberge homestay hospedaria hostal *hostel *hotel inn lodge motel ostello parador pensao pension
-  pensione posada pousada residencial resort rooms ryokan suites
+  agriturismo albergo albergue alojamento apartamento aparthotel apartment appartement appartment auberge_de_jeunesse
+  b&b backpacker bed_breakfast bnb boarding_house campground camping campingplatz campsite chambres_d_hotes
+  ferienhaus ferienwohnung gastehaus gasthof gite guest_house guest_rooms guesthouse *herberge homestay hospedaria
+  hostal *hostel *hotel hotell inn lodge motel ostello parador pensao pension pensione posada pousada residence
+  residencia residencial resort rooms ryokan suites youth_hostel
   *ホテル* *ホステル* *旅館* *民宿* *ゲストハウス* イン *酒店* *宾馆* *賓館* *旅馆* *旅店* *旅舍* *旅社* *客栈*
   *招待所* *公寓* *度假村*
   *호텔* *모텔* *호스텔* *게스트하우스* *펜션* *리조트* *민박*`;
 
 const SHOPS = `
-  apotheke *baumarkt bijouterie bioladen biomarkt blumenladen books bookseller bookshop bookstore boucherie boutique
-  buchhandlung buchladen carniceria cartoleria centre_commercial centro_comercial centro_commerciale department_store
-  drogaria drogerie emporium epicerie farmacia ferreteria fleischerei flohmarkt fromagerie garrafeira gioielleria
-  grocery hofladen joyeria juwelier kaufhaus laden librairie libreria livraria loja macelleria magasin mall
-  markthalle mercearia metzgerei minimercado negozio optica optik ourivesaria outlet papelaria papeleria papeterie
-  parfumerie perfumaria perfumeria pharmacie pharmacy profumeria sapataria shop shopping store supermarche
-  supermarket *supermarkt supermercado supermercato talho tienda zapateria
+  abbigliamento alimentari antiquariat antiquites apotheke apparel *baumarkt bijouterie bioladen biomarkt blumenladen
+  books bookseller bookshop bookstore boucherie boutique boutiques buchhandlung buchladen calzature carniceria
+  cartoleria caviste centre_commercial centro_comercial centro_commerciale charcutaria chocolatier confiserie
+  convenience department_store drogaria drogerie drugstore emporium epicerie erboristeria farmacia ferramenta
+  ferreteria fleischerei flohmarkt florista floristeria fromagerie frutaria fruteria garrafeira getranke gioielleria
+  grocery *handlung hipermercado hofladen horlogerie hypermarche jeweler jewelers joaillerie joalharia joyeria
+  juwelier *kauf kaufhaus laden librairie libreria livraria loja macelleria magasin mall markthalle maroquinerie
+  mercearia metzgerei minimarket minimarkt minimercado negozio optica optik ourivesaria outfitters outlet papelaria
+  papeleria papeterie parfumerie peixaria perfumaria perfumeria pharmacia pharmacie pharmacy profumeria relojoaria
+  retrosaria sapataria shop shopping spati stationery store superette supermarche supermarket *supermarkt
+  supermercado supermercato tabacaria tabaccheria talho thrift tienda zapateria
   *ショップ* *ストア* *書店* *百貨店* *商店* *スーパー* *マーケット* *マート *モール *市場* *薬局* *超市* *商场*
   *商場* *商城* *市场* *书店* *百货* *购物* *便利店* *专卖*
   *시장* *마트 *백화점* *서점* *쇼핑* *편의점* *상점* *면세점*`;
 
 const LANDMARKS = `
-  abbaye abbazia abbey alcazar amphitheatre amusement_park aquarium auditorio auditorium aussichtspunkt *ausstellung
-  basilica basilique belvedere *brunnen bust buste busto capela capilla cappella castello castelo castillo castle
-  catedral cathedral cathedrale cattedrale chafariz chapel chapelle chateau chiesa church citadel citadelle city_hall
-  coliseu coliseum concert_hall convento cruzeiro *denkmal dom duomo eglise *ehrenmal ermita escultura estatua
-  exhibition farol festung fontaine fontana fortaleza fortress galeria galerie galleria gallery *gedenkkreuz
-  *gedenkstatte *gedenkstein *gedenktafel *gemeinde historic iglesia igreja *kapelle *kirche kloster landmark
-  lighthouse lookout *mahnmal memorial mesquita mezquita mirador miradouro monasterio monastery monument monumento
-  moschea moschee mosque mosquee mosteiro mural music_hall obelisco observatory opera overlook palacio palazzo parish
-  paroisse paroquia parrocchia parroquia pelourinho phare pinacoteca planetarium playhouse rathaus rovine ruinas
-  *ruine ruins santuario *saule *schloss sculpture shrine sinagoga skulptur statua statue stele synagoge synagogue
-  teatro tempel tempio temple templo *theater theatre theme_park town_hall viewpoint zitadelle zoo
+  abbaye abbazia abbey acueducto alcazar alminhas amphitheatre amusement_park anfiteatro aquarium aqueduct aqueduto
+  auditorio auditorium aussichtspunkt *ausstellung basilica basilique battistero belvedere *brunnen *buhne *bunker
+  bust buste busto campanile capela capilla cappella castello castelo castillo castle catedral cathedral cathedrale
+  cattedrale cenotaph chafariz chapel chapelle chateau chiesa church citadel citadelle city_hall claustro cloister
+  cloitre coliseu coliseum concert_hall congregation convento cruzeiro crypt *denkmal dom duomo eglise *ehrenmal
+  ermida ermita escultura estatua exhibition farol festung fontaine fontana fortaleza fortress galeria *galerie
+  galleria gallery *gedenkkreuz *gedenkort *gedenkstatte *gedenkstein *gedenktafel *gemeinde historic homenagem
+  homenaje hommage iglesia igreja *kapelle *kirche *kirchhof *kloster *kulturhaus kunsthalle kunsthaus landmark
+  lighthouse lookout *mahnmal mausoleu mausoleum memorial mesquita mezquita mirador miradouro monasterio monastery
+  monument monumental monumento moschea moschee mosque mosquee mosteiro *muhle mural muralha muralhas muralla
+  music_hall obelisco observatory opera oratoire oratorio overlook padrao palacio palazzo panteon pantheon parish
+  paroisse paroquia parrocchia parroquia pelourinho phare philharmonie pinacoteca planetarium *plastik playhouse
+  rathaus remparts rovine ruinas *ruine ruins sanctuary santuario *saule *schloss sculpture shrine sinagoga skulptur
+  statua statue stele stolperstein symphony *synagoge synagogue tabernacle teatro *tempel tempio temple templo
+  *theater theatre theme_park town_hall viewpoint windmill zendo zitadelle zoo
   *記念館* *資料館* *水族館* *動物園* *ギャラリー* *神社* *神宮* *稲荷* *教会* *展望* *纪念* *艺术馆* *故居* *遗址*
   *旧址* *教堂* *长城* *动物园* *劇場* *古墳* *天満宮* *科技馆* *展览馆* *剧院* *景点* *景区* *清真寺*
   *기념관* *갤러리* *전망대* *성당* *한옥마을* *극장* *유적*`;
@@ -120,16 +140,23 @@ const SHOP_HINTS = `
 
 // Cuisines, ingredients, and the ways in which eating places are customarily named.
 const FOOD_HINTS = `
-  asia asian assador assiette auberge bacalhau backshop bake baker bangkok beef bite bocados bowl breakfast burmese
-  cantinho cantonese chai chef chez chinese comida comptoir crab delice delicious delizie dining doce doces dolce
-  duck eats egg einkehr essen ethiopian fish *food fork genuss gourmand gourmande greek grelha grelhados gusto hanoi
-  *haxe himalayan hunan india indian italia italian italiana italiano japanese juice kartoffelhaus korean landhaus
-  lebanese leitao lobster locanda lunch mamma mariscos mediterranean mesa mexican mexicana napoli nonna oven pain
-  paladar pane pao piatto pork ribs rice sabor sabores saigon sapore sapori sardinha saveur siam sichuan smoothie
-  spezialitaten spice spicy spoon *stubchen *stube sweet szechuan table taste tasty tavola tea toast tortas viet
-  vietnam vietnamese wings yogurt zum
+  afghan appetit appetito asia asian asiatische assador assiette auberge bacalhau backshop bake baker bangkok basil
+  basilico beef bite bocados bocca bombay bowl brasa brazilian breakfast buono burmese butter cajun cantinho canton
+  cantonese caribbean chai chef chez chili chilli chinese chinesisches chinois churrasquinho cinnamon comida comptoir
+  crab creole cuban cuillere delhi delice delicia delicias delicious delizie dining dish doce doces dolce duck eats
+  egg einkehr essen ethiopian feast filipino fisch fish *food forchetta fork forninho fourchette french garfo garlic
+  genuss ginger goloso gourmand gourmande greek grelha grelhados griechisch gusto halal hanoi hawaiian *haxe
+  himalayan honey hong_kong hunan hungry india indian indisch indische indisches italia italian italiana italiano
+  italien italienisch italienisches italienne japanese japonais juice kartoffelhaus korean kosher landhaus lebanese
+  lecker leitao lemongrass libanais lobster locanda lunch maharaja mamma mandarin mangia mango manjar mariscos
+  marmite mediterranean mesa mexican mexicana napoli nepal nepalese nonna olio olive organic_kitchen oven pain
+  pakistani paladar pane panela pao peixe peking pepper persian peruvian pesce petisco piatto plate pomodoro pork
+  potager prato punjab ribs rice sabor sabores saffron saigon salt sapore sapori sardinha saveur schmaus shanghai
+  siam sichuan sicilia smoothie sopa spezialitaten spice spicy spoon *stubchen *stube sugar supper sweet szechuan
+  table tacho taiwan taj taste tasty tavola tea tempero tibetan toast tortas toscana trattorie turkische turkish
+  vegetarian vegetariano veggie vesuvio viet vietnam vietnamese vietnamesische wings yogurt yum yummy zum
   *亭 *軒 *轩 *庵 *屋 *家 *苑 *楼 *坊 *処 *焼 *飯 *肉* *味* *食* *豚* *鶏* *魚* *辣* *厨* *餐* *茶* *イタリアン*
-  *フレンチ* *ハンバーグ* *グリル* *チキン* *デリ *パン
+  *フレンチ* *ハンバーグ* *グリル* *チキン* *デリ *パン doçaria *ごはん* *ご飯* *膳* *味噌* *海鮮* *牛* *龍 *菜*
   *집 *밥 *탕 *찌개* *구이*`;
 const DRINK_HINTS = `
   barrel club disco drinks *eck irish jazz *keller pint *quelle sake spirits tap vin vinho vinhos vino wein

@@ -5,5 +5,4 @@ module.exports = {
   slug: 'pinnear-simulator',
   version,
   platforms: ['web'],
-  web: { favicon: '../assets/icons/icon.png' },
 };

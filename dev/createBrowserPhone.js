@@ -19,6 +19,9 @@ export async function createBrowserPhone() {
     locationLevel: 'none',
     allowsNotifications: false,
     isSourceGrown: false,
+    hasMapKey: true,
+    failsToReadPlaces: false,
+    failsToRead: false,
     ...JSON.parse(localStorage.getItem(STATE_KEY)),
     // IndexedDB, because localStorage holds too few places.
     disk: new Map(await entries()),
@@ -28,6 +31,10 @@ export async function createBrowserPhone() {
   });
 
   phone.storageHooks.beforeWrite = (key, value) => (value === null ? del(key) : set(key, value));
+  phone.storageHooks.beforeRead = (key) => {
+    const { failsToRead, failsToReadPlaces } = phone.store.getState();
+    if (failsToRead || (failsToReadPlaces && key.includes('places'))) throw new Error('Storage refused');
+  };
   phone.store.subscribe(({ app, regions, sent, handoffs, isLocked, ...kept }) =>
     localStorage.setItem(STATE_KEY, JSON.stringify(kept)),
   );

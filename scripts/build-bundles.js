@@ -1,10 +1,9 @@
 // Exports the iOS and Android Hermes bundles to dist/, and fails if they hold anything that must not ship.
-import { once } from 'node:events';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { runCommand } from './lib/command';
-import { ROOT, spawnExpo } from './lib/expoCli';
+import { ROOT, runExpo } from './lib/expoCli';
 import { printTable } from './lib/printTable';
 
 const DIST = join(ROOT, 'dist');
@@ -28,11 +27,7 @@ function inspect([platform, { bundle, assets }]) {
 }
 
 runCommand({ usage: 'npm run build:bundles' }, async () => {
-  const [code] = await once(
-    spawnExpo(['export', '--platform', 'ios', '--platform', 'android', '--source-maps']),
-    'exit',
-  );
-  if (code !== 0) throw new Error('The export failed.');
+  await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--source-maps']);
   printTable(
     ['Platform', 'Modules', 'Bundle MB', 'Assets MB'],
     Object.entries(readJson('metadata.json').fileMetadata).map(inspect),

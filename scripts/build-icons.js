@@ -1,7 +1,7 @@
 // Draws the app's mark, a pin between two ripples, in each form that the phones ask for.
 import { join } from 'node:path';
 
-import { launchChromium } from './lib/browser';
+import { launchChromium } from './lib/launchChromium';
 import { runCommand } from './lib/command';
 import { ROOT } from './lib/expoCli';
 

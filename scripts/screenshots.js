@@ -1,7 +1,7 @@
 // Writes every screen, light and dark, to screenshots/.
 import { join } from 'node:path';
 
-import { withSimulator } from './lib/browser';
+import { withSimulator } from './lib/withSimulator';
 import { runCommand } from './lib/command';
 import { ROOT } from './lib/expoCli';
 import { tourScreens } from './lib/tourScreens';
@@ -15,7 +15,7 @@ const options = {
 };
 
 runCommand({ usage, options }, (_, { size, out }) =>
-  withSimulator(['--no-dev'], async (open) => {
+  withSimulator(async (open) => {
     const [width, height] = size.split('x').map(Number);
     for (const colorScheme of ['light', 'dark']) {
       const sim = await open({ colorScheme, viewport: { width, height }, deviceScaleFactor: 2 });

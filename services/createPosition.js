@@ -10,15 +10,20 @@ export function createPosition({ locator, permissions, clock }) {
   let feed = null;
 
   function startFeed() {
-    const mine = { stopping: null };
+    const mine = { stopping: null, isLive: false };
     const show = (fix) => {
       if (feed === mine && bestFix([fix], clock.now())) store.setState({ fix });
     };
-    mine.stopping = locator.followFixes(show).catch(() => {
+    const follow = (fix) => {
+      mine.isLive = true;
+      show(fix);
+    };
+    mine.stopping = locator.followFixes(follow).catch(() => {
       // Dropped, so that the next foreground check starts it again.
       if (feed === mine) feed = null;
     });
-    locator.getFix(PHONE_RESOLUTION_M).then(show);
+    // This can be an old fix, so it only fills the wait for the first live one.
+    locator.getFix(PHONE_RESOLUTION_M).then((fix) => mine.isLive || show(fix));
     return mine;
   }
 

@@ -84,6 +84,7 @@ function readRow(item) {
 export function readListReply(body) {
   try {
     const [list, nextToken] = JSON.parse(body.trim().replace(/^\)\]\}'/, ''));
+    if (!list) throw new Error('The reply holds no list: it is private or unknown.');
     const page = pageSchema.parse({
       id: list[0][0],
       name: list[4],

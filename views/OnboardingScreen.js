@@ -50,9 +50,11 @@ export default function OnboardingScreen() {
         >
           <StatusBar style="light" />
           <GradientFill tones={[`night-${step.tone}`, 'night']} />
-          <View className="h-11 px-5">
-            {handleBack && <DiscButton icon="chevron-back" label="Back" isFloating onPress={handleBack} />}
-          </View>
+          {handleBack && (
+            <View className="px-5">
+              <DiscButton icon="chevron-back" label="Back" isFloating onPress={handleBack} />
+            </View>
+          )}
           <StepCard key={index} {...step} />
           <View className="gap-1 px-5">
             <StepDots index={index} count={ONBOARDING_STEPS.length} />

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -9,12 +9,21 @@ import Glyph from '../Glyph';
 import PlaceSummary from '../place/PlaceSummary';
 import SwipeAction from './SwipeAction';
 
+// The default spring is slow to settle, and the row takes no tap until it has stopped.
+const SNAP = { mass: 1, damping: 60, stiffness: 900 };
+
 /** Both swipe actions are also reachable without swiping: by the check mark, and in the Place Sheet. */
 export default memo(function PlaceRow({ place, onOpen, onDelete }) {
   const { library } = useAppParts();
   const swipeable = useRef(null);
-  const [isSwiped, setSwiped] = useState(false);
+  const [swipedId, setSwipedId] = useState(null);
+  const isSwiped = swipedId === place.id;
   const [toggleVisited] = useAction(() => library.setVisited(place.id, !place.visited));
+
+  // A search hands this row another place, which the user did not swipe.
+  useLayoutEffect(() => {
+    if (swipedId && !isSwiped) swipeable.current.close();
+  }, [swipedId, isSwiped]);
 
   function handleSwipedVisit() {
     swipeable.current.close();
@@ -31,16 +40,17 @@ export default memo(function PlaceRow({ place, onOpen, onDelete }) {
       <Swipeable
         ref={swipeable}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => setSwiped(true)}
-        onSwipeableClose={() => setSwiped(false)}
+        animationOptions={SNAP}
+        onSwipeableOpenStartDrag={() => setSwipedId(place.id)}
+        onSwipeableClose={() => setSwipedId(null)}
         // Both on one side: Swipeable lays its right actions over its left ones, where they swallow the taps.
         renderRightActions={() => (
-          <View className="w-48 flex-row gap-2 pl-2">
+          <View className="w-36 flex-row gap-1.5 pl-1.5">
             {isSwiped && (
               <>
                 <SwipeAction
                   icon={place.visited ? 'arrow-undo' : 'checkmark'}
-                  label={place.visited ? 'Not visited' : 'Visited'}
+                  label={place.visited ? 'Unmark' : 'Visited'}
                   onPress={handleSwipedVisit}
                 />
                 <SwipeAction isDanger icon="trash" label="Delete" onPress={handleSwipedDelete} />

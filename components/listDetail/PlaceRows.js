@@ -22,6 +22,9 @@ const EMPTY_NOTES = {
   visited: { icon: 'footsteps', title: 'Nothing visited yet', detail: "Tap a place's circle once you've been there." },
 };
 
+// Mounting a swipeable row costs far more than giving it another place, and each key of a search changes them all.
+const byPosition = (_, index) => String(index);
+
 /** The searchable, filterable rows of a list. `children` scroll away above them. */
 export default function PlaceRows({ places, onOpen, onDelete, children }) {
   const insets = useSafeAreaInsets();
@@ -49,6 +52,7 @@ export default function PlaceRows({ places, onOpen, onDelete, children }) {
       ref={rows}
       data={shown}
       renderItem={renderRow}
+      keyExtractor={byPosition}
       windowSize={5}
       onTouchStart={hold}
       keyboardShouldPersistTaps="handled"

@@ -8,10 +8,11 @@ export default function PhoneFrame({ phone }) {
   const app = useStore(phone.store, (state) => state.app);
   const launches = useStore(phone.store, (state) => state.launches);
   const isLocked = useStore(phone.store, (state) => state.isLocked);
+  const hasMapKey = useStore(phone.store, (state) => state.hasMapKey);
   return (
     <main className="sim-phone" aria-label="Phone">
       <div className="sim-app" inert={isLocked}>
-        {app && <App key={launches} services={app} MapSurface={LeafletSurface} />}
+        {app && <App key={launches} services={app} MapSurface={hasMapKey ? LeafletSurface : null} />}
       </div>
       {isLocked && (
         <div className="sim-lock">

@@ -54,7 +54,12 @@ export default function Switches({ phone }) {
         <Toggle label="Precise location" {...flag('isPrecise')} />
         <Toggle label="Location switched on" {...flag('isLocationOn')} />
         <Toggle label="Say yes to prompts" {...flag('allowsPrompts')} />
+      </div>
+      <div className="sim-wrap">
+        <Toggle label="Map key" {...flag('hasMapKey')} />
         <Toggle label="Refuse regions" {...flag('refusesRegions')} />
+        <Toggle label="Places unreadable" {...flag('failsToReadPlaces')} />
+        <Toggle label="Storage unreadable" {...flag('failsToRead')} />
       </div>
     </section>
   );

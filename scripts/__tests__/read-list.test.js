@@ -36,7 +36,10 @@ test('says when a saved reply is only part of its list', () => {
 });
 
 test.each([
-  [fileWith('c.txt', writeUnknownListReply('x')), "Couldn't read this list. Make sure it's shared publicly.\n"],
+  [
+    fileWith('c.txt', writeUnknownListReply('x')),
+    "Couldn't read this list. Make sure it's shared publicly.\nCause: The reply holds no list: it is private or unknown.\n",
+  ],
   ['hello', "That isn't a Google Maps link. Paste the share link of a list.\n"],
   ['missing.txt', 'There is no file missing.txt.\n'],
 ])('fails with a message, case %#', (input, stderr) => {

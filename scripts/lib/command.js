@@ -16,6 +16,7 @@ export async function runCommand({ usage, options }, main) {
   } catch (error) {
     const isMisuse = error instanceof UsageError || String(error.code).startsWith('ERR_PARSE_ARGS');
     console.error(isMisuse ? `${error.message}\nUsage: ${usage}` : error.message);
+    if (error.cause) console.error(`Cause: ${error.cause.message}`);
     process.exitCode = isMisuse ? 2 : 1;
   }
 }

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { join } from 'node:path';
 
 export const ROOT = join(__dirname, '../..');
@@ -12,3 +13,9 @@ export const spawnExpo = (args, { env, stdio = 'inherit' } = {}) =>
     env: { ...process.env, ...OFFLINE, ...env },
     stdio,
   });
+
+/** Runs a command to its end, showing only its errors. */
+export async function runExpo(args) {
+  const [code] = await once(spawnExpo(args, { stdio: ['ignore', 'ignore', 'inherit'] }), 'exit');
+  if (code !== 0) throw new Error(`expo ${args.join(' ')} failed.`);
+}

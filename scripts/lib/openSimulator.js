@@ -3,10 +3,8 @@
 const FIRST_BUNDLE_MS = 300_000;
 
 /** Opens the page on a fresh phone. `problems` collects console errors, and requests that would leave localhost. */
-export async function openSimulator(browser, url, contextOptions) {
-  const page = await (
-    await browser.newContext({ viewport: { width: 1280, height: 900 }, ...contextOptions })
-  ).newPage();
+export async function openSimulator(context, url) {
+  const page = await context.newPage();
   const problems = [];
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
@@ -23,7 +21,7 @@ export async function openSimulator(browser, url, contextOptions) {
   const panel = page.getByRole('complementary', { name: 'Simulator' });
   const control = (name, role = 'button') => app.getByRole(role, { name, exact: true });
   const tap = (name, role) => control(name, role).click();
-  const see = (text) => app.getByText(text).filter({ visible: true }).first().waitFor();
+  const see = (text) => app.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
   const press = (name) => panel.getByRole('button', { name, exact: true }).click();
 
   async function pasteSample(name) {

@@ -76,7 +76,6 @@ export async function tourScreens(sim, atScreen) {
 
   await tap('Settings');
   await stop('settings', 'Alert radius');
-  await sim.app.getByText('OpenStreetMap').scrollIntoViewIfNeeded();
   await stop('settings-foot', 'OpenStreetMap');
   await tap('Delete all data');
   await stop('settings-delete', 'Delete all data?');
@@ -89,4 +88,14 @@ export async function tourScreens(sim, atScreen) {
   await stop('dashboard-banners', 'Notifications are off');
   await tap('Map');
   await stop('map-dense', 'All');
+  await flip('Map key', false);
+  await stop('map-no-key', 'No map in this build');
+
+  await flip('Places unreadable', true);
+  await sim.page.reload();
+  await control('See what you can do').first().click();
+  await stop('list-unreadable', "This list won't open");
+  await flip('Storage unreadable', true);
+  await sim.page.reload();
+  await stop('storage-unreadable', "Can't open your places");
 }

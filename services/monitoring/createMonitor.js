@@ -9,6 +9,8 @@ import { createAlerter } from './createAlerter';
 import { createRegistrar } from './createRegistrar';
 import { createWakeQueue } from './createWakeQueue';
 
+const CHECK_FAILED = { failure: 'check-failed' };
+
 const isEnteredIn = (marks, id) => Boolean(marks.get(id)?.isEntered);
 
 /** A late Enter from a wider circle says nothing about the present one. */
@@ -34,6 +36,8 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
 
   async function check(watchlist, events, { location, notifications }, found) {
     const { settings, count } = watchlist;
+    // Unreadable is not empty. Stopping the tasks now would leave no later wake at which to read again.
+    if (count === 0 && !watchlist.isWhole && !events.some(({ type }) => type === 'edit')) return CHECK_FAILED;
     const usesRegions = count > 0 && location.level === 'always';
     if (!usesRegions) await registrar.stop();
     if (count === 0 || location.level === 'none') return { eligibleCount: count, failure: null };
@@ -54,7 +58,7 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
 
     const means = { canNotify: notifications.isGranted, readNames: watchlist.readNames };
     const [alerting] = await Promise.allSettled([raiseAlerts({ pins, enterIds, fix, settings, now }, means)]);
-    const failure = alerting.status === 'rejected' ? 'check-failed' : null;
+    const failure = alerting.status === 'rejected' ? CHECK_FAILED.failure : null;
     if (!usesRegions) return { eligibleCount: count, failure };
 
     const marks = currentMarks();
@@ -80,7 +84,7 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
         if (count > 0 || watchlist.count === 0) store.setState(await check(watchlist, events, access, fix));
       });
     } catch {
-      store.setState({ failure: 'check-failed' });
+      store.setState(CHECK_FAILED);
     }
   }
 

@@ -2,10 +2,10 @@
 import { z } from 'zod';
 
 import { DEFAULT_SETTINGS } from '../../constants/monitoring';
-import { AppError, failWith } from '../../utils/errors';
+import { AppError } from '../../utils/errors';
 import { settingsSchema } from '../../utils/records';
 import { HEAD_KEY, listIdOfKey, PREFIX } from './keys';
-import { parseValue } from './readValues';
+import { parseValue, readOptional } from './readValues';
 
 const FORMAT = 1;
 
@@ -29,14 +29,10 @@ export function createHead(storage) {
   let isInDoubt = false;
 
   async function load() {
-    const text = await storage.getItem(HEAD_KEY).catch(failWith('read-failed'));
+    // The head is written before any part and removed after them all.
+    const text = await readOptional(storage, HEAD_KEY, (key) => key === HEAD_KEY || listIdOfKey(key));
     isStored = text !== null;
-    if (!isStored) {
-      // iOS answers null after a failed read. The head is written first and removed last, so parts prove that it exists.
-      const keys = await storage.getAllKeys().catch(failWith('read-failed'));
-      if (keys.some(listIdOfKey)) throw new AppError('read-failed');
-      return FIRST_HEAD;
-    }
+    if (!isStored) return FIRST_HEAD;
     const head = parseValue(text, headSchema);
     if (!head) throw new AppError(parseValue(text, newerHeadSchema) ? 'newer-format' : 'read-failed');
     return head;

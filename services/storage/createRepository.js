@@ -96,7 +96,8 @@ export function createRepository(storage) {
       }
       const { pins } = watched;
       const readNames = (id) => readPlaceNames(storage, alerting, id);
-      return { settings, revision, pins, count: pins.length / PIN_LENGTH, readNames };
+      const isWhole = watched.isWhole && lists.every(({ record }) => record);
+      return { settings, revision, pins, count: pins.length / PIN_LENGTH, isWhole, readNames };
     },
 
     saveSettings: (settings) => save((before) => head.commit({ ...before, settings })),

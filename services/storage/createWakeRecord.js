@@ -1,5 +1,5 @@
 import { failWith } from '../../utils/errors';
-import { parseValue } from './readValues';
+import { parseValue, readOptional } from './readValues';
 
 /**
  * One value that the monitor carries from wake to wake, under a key of its own.
@@ -15,7 +15,7 @@ export function createWakeRecord(storage, { keyOf, schema, empty, encode = (valu
   let held = null;
 
   async function load(slot) {
-    const text = await storage.getItem(keyOf(slot)).catch(failWith('read-failed'));
+    const text = await readOptional(storage, keyOf(slot));
     if (text === null) return { slot, value: empty, storedText: JSON.stringify(encode(empty)) };
     const value = parseValue(text, schema);
     return value === undefined ? load(slot + 1) : { slot, value, storedText: text };

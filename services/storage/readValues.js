@@ -1,3 +1,5 @@
+import { AppError, failWith } from '../../utils/errors';
+
 /** The checked value of stored text, or undefined if it is not valid. */
 export function parseValue(text, schema) {
   try {
@@ -21,4 +23,15 @@ export async function readValues(storage, keys, schema) {
       .catch(() => Promise.all(keys.map(async (key) => [key, await storage.getItem(key).catch(() => null)]))),
   );
   return keys.map((key) => parseValue(texts.get(key), schema));
+}
+
+/**
+ * Reads text that need not exist. iOS also answers null after a failed read, so null is believed only if no stored key
+ * `provesItExists`.
+ */
+export async function readOptional(storage, key, provesItExists = (stored) => stored === key) {
+  const text = await storage.getItem(key).catch(failWith('read-failed'));
+  const keys = text === null ? await storage.getAllKeys().catch(failWith('read-failed')) : [];
+  if (keys.some(provesItExists)) throw new AppError('read-failed');
+  return text;
 }

@@ -75,6 +75,7 @@ test('swiping a row offers to mark a visit and to delete, which asks first', asy
   await drag(control(/^Café de Flore/), 0.9, 0.2);
   await tap('Visited');
   await see('8 places · 1 visited');
+  await control('Delete').waitFor({ state: 'detached' });
   await drag(control(/^Musée du Louvre/), 0.9, 0.2);
   await tap('Delete');
   await tap('Delete place');

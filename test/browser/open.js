@@ -1,5 +1,5 @@
 // Every page that a test opens must end with no console error and no request that would leave localhost.
-import { launchChromium } from '../../scripts/lib/browser';
+import { launchChromium } from '../../scripts/lib/launchChromium';
 import { openSimulator } from '../../scripts/lib/openSimulator';
 
 let browser;
@@ -15,6 +15,6 @@ afterEach(async () => {
 afterAll(() => browser.close());
 
 export async function open(contextOptions) {
-  sim = await openSimulator(browser, process.env.SIMULATOR_URL, contextOptions);
+  sim = await openSimulator(await browser.newContext(contextOptions), process.env.SIMULATOR_URL);
   return sim;
 }

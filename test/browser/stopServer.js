@@ -1,3 +1,3 @@
 export default function stopServer() {
-  return globalThis.devServer.stop();
+  return globalThis.stopDevServer();
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { stepFrom } from '../../dev/geometry';
 import { SEEDED, spot } from '../../test/support/world';

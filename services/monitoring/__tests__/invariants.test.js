@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRandom } from '../../../dev/geometry';
 import { SYSTEMS } from '../../../dev/phone/createGeofences';

@@ -83,8 +83,17 @@ test('damaged alert state is left in place, and alerts go on without repeating',
   expectUntouched();
 });
 
-test('alert state that cannot be read for now is not taken for empty', async () => {
-  const { world, mend } = await setUp('alerts', FAULTS['cannot be read']);
+test('a wake that can read no list leaves the regions running', async () => {
+  const world = await createWorld({ lists: { Only: [spot('Café', 3000)] } });
+  world.phone.storageHooks.beforeRead = (key) => key === HEAD_KEY || refuse();
+  await world.walkTo(at(1000));
+  world.phone.storageHooks.beforeRead = null;
+  await world.walkTo(at(2900));
+  expect(world.titles()).toEqual(['Café']);
+});
+
+test.each(['cannot be read', 'reads as null'])('alert state that %s for now is not taken for empty', async (fault) => {
+  const { world, mend } = await setUp('alerts', FAULTS[fault]);
   await world.phone.advance(5 * MINUTE);
   expect(world.app().monitor.store.getState().failure).toBe('check-failed');
   await mend();
