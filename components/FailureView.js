@@ -1,7 +1,4 @@
-import { ScrollView } from 'react-native';
-
-import Card from './Card';
-import EmptyNote from './EmptyNote';
+import CentredCard from './CentredCard';
 import PillButton from './PillButton';
 import Screen from './Screen';
 
@@ -9,13 +6,10 @@ import Screen from './Screen';
 export default function FailureView({ title, detail, onRetry, sheet, children }) {
   return (
     <Screen sheet={sheet}>
-      <ScrollView contentContainerClassName="grow justify-center px-5 py-16">
-        <Card>
-          <EmptyNote icon="alert" title={title} detail={detail} />
-          <PillButton label="Try again" onPress={onRetry} />
-          {children}
-        </Card>
-      </ScrollView>
+      <CentredCard icon="alert" title={title} detail={detail}>
+        <PillButton label="Try again" onPress={onRetry} />
+        {children}
+      </CentredCard>
     </Screen>
   );
 }

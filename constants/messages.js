@@ -8,7 +8,7 @@ export const ERROR_MESSAGES = {
   empty: 'This list is empty',
   'list-too-long': 'This list has more than 10,000 places. Split it in Google Maps, then import the parts.',
   'too-many-places': 'Pinnear holds up to 30,000 places. Delete a list to make room.',
-  'endless-pages': "Couldn't read this list. Google kept sending the same page. Try again later.",
+  'endless-pages': "Couldn't read this list. Google's pages never came to an end. Try again later.",
   'already-imported': 'You already have this list.',
   cancelled: 'Cancelled.',
   'nothing-copied': 'There is nothing to paste. Copy the link in Google Maps first.',

@@ -11,6 +11,8 @@ const TOOLING = /^\/?(dev|test|scripts)\/|^(?!.*node_modules).*__tests__|node_mo
 // Four weights of Inter, and Ionicons.
 const FONT_COUNT = 5;
 
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
 const readJson = (path) => JSON.parse(readFileSync(join(DIST, path), 'utf8'));
 const megabytesOf = (paths) => (paths.reduce((sum, path) => sum + statSync(join(DIST, path)).size, 0) / 1e6).toFixed(2);
 
@@ -27,7 +29,15 @@ function inspect([platform, { bundle, assets }]) {
 }
 
 runCommand({ usage: 'npm run build:bundles' }, async () => {
-  await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--source-maps']);
+  await runExpo([
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+  ]);
   printTable(
     ['Platform', 'Modules', 'Bundle MB', 'Assets MB'],
     Object.entries(readJson('metadata.json').fileMetadata).map(inspect),

@@ -10,21 +10,18 @@ export function createPosition({ locator, permissions, clock }) {
   let feed = null;
 
   function startFeed() {
-    const mine = { stopping: null, isLive: false };
+    const mine = (feed = { stopping: null, hasShown: false });
     const show = (fix) => {
-      if (feed === mine && bestFix([fix], clock.now())) store.setState({ fix });
+      if (feed !== mine || !bestFix([fix], clock.now())) return;
+      mine.hasShown = true;
+      store.setState({ fix });
     };
-    const follow = (fix) => {
-      mine.isLive = true;
-      show(fix);
-    };
-    mine.stopping = locator.followFixes(follow).catch(() => {
+    mine.stopping = locator.followFixes(show).catch(() => {
       // Dropped, so that the next foreground check starts it again.
       if (feed === mine) feed = null;
     });
     // This can be an old fix, so it only fills the wait for the first live one.
-    locator.getFix(PHONE_RESOLUTION_M).then((fix) => mine.isLive || show(fix));
-    return mine;
+    locator.getFix(PHONE_RESOLUTION_M).then((fix) => mine.hasShown || show(fix));
   }
 
   function update() {
@@ -32,7 +29,7 @@ export function createPosition({ locator, permissions, clock }) {
     const canLocate = location?.isSwitchedOn && location.level !== 'none';
     if (!canLocate) store.setState({ fix: null });
     if (isWanted && canLocate) {
-      feed ??= startFeed();
+      if (!feed) startFeed();
     } else {
       feed?.stopping.then((stop) => stop?.());
       feed = null;

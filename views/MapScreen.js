@@ -1,8 +1,6 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 
-import Card from '../components/Card';
-import EmptyNote from '../components/EmptyNote';
+import CentredCard from '../components/CentredCard';
 import MapBar from '../components/map/MapBar';
 import PlaceMap from '../components/map/PlaceMap';
 import StackSheet from '../components/map/StackSheet';
@@ -31,7 +29,7 @@ function MapVisit({ focusId, onImport }) {
   const hasMap = Boolean(MapSurface) && lists.length > 0;
   return (
     <Screen sheet={open ? <PlaceSheet {...open} isUndimmed onClose={() => setOpenId(null)} /> : stackSheet}>
-      {hasMap ? (
+      {hasMap && (
         <PlaceMap
           lists={shownLists}
           listId={listId}
@@ -40,23 +38,18 @@ function MapVisit({ focusId, onImport }) {
           onOpenPlace={handleOpen}
           onOpenStack={setStack}
         />
-      ) : (
-        <View className="flex-1 justify-center px-5">
-          {MapSurface ? (
-            <Card>
-              <EmptyNote icon="map" title="No places yet" detail="Import a list and its places show up here." />
-              <PillButton label="Import a list" onPress={onImport} />
-            </Card>
-          ) : (
-            <Card>
-              <EmptyNote
-                icon="map"
-                title="No map in this build"
-                detail="It was made without a Google Maps key. Your lists, alerts and directions all still work."
-              />
-            </Card>
-          )}
-        </View>
+      )}
+      {!MapSurface && (
+        <CentredCard
+          icon="map"
+          title="No map in this build"
+          detail="It was made without a Google Maps key. Your lists, alerts and directions all still work."
+        />
+      )}
+      {MapSurface && !hasMap && (
+        <CentredCard icon="map" title="No places yet" detail="Import a list and its places show up here.">
+          <PillButton label="Import a list" onPress={onImport} />
+        </CentredCard>
       )}
       <MapBar lists={hasMap ? lists : []} listId={listId} onChoose={setListId} />
     </Screen>

@@ -37,7 +37,7 @@ const FAR_AND_WIDE = placesFrom([
 const CENTRE = { latitude: 48.856, longitude: 2.338 };
 
 /** A list with `firstCount` serves only that many places until its source is told to grow. */
-export const SAMPLE_LISTS = [
+const SAMPLE_LISTS = [
   { code: 'ParisWeekend', name: 'Paris weekend', places: PARIS, firstCount: 8 },
   { code: 'TokyoFood', name: '東京グルメ', emoji: '🍜', places: TOKYO },
   { code: 'FarAndWide', name: 'Gardens and wild places, far and wide', places: FAR_AND_WIDE },

@@ -39,7 +39,8 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
     // Unreadable is not empty. Stopping the tasks now would leave no later wake at which to read again.
     if (count === 0 && !watchlist.isWhole && !events.some(({ type }) => type === 'edit')) return CHECK_FAILED;
     const usesRegions = count > 0 && location.level === 'always';
-    if (!usesRegions) await registrar.stop();
+    // While location is off, iOS reports the permission as denied. Its regions are left to resume by themselves.
+    if (count === 0 || (!usesRegions && location.isSwitchedOn)) await registrar.stop();
     if (count === 0 || location.level === 'none') return { eligibleCount: count, failure: null };
 
     const now = clock.now();

@@ -99,3 +99,11 @@ describe.each(PLATFORMS)('keeping up on %s', (platform) => {
     expect(world.titles()).toEqual(['Café']);
   });
 });
+
+test('on iOS, opening the app while location is off does not end the alerts once it is back on', async () => {
+  const world = await createWorld({ lists: { Food: [spot('Café', 1000)] }, isLocked: true });
+  await world.phone.set({ isLocationOn: false, locationLevel: 'none', isLocked: false });
+  await world.phone.set({ isLocationOn: true, locationLevel: 'always', isLocked: true });
+  await world.walkTo(at(900));
+  expect(world.titles()).toEqual(['Café']);
+});
