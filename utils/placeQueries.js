@@ -1,5 +1,5 @@
 // Finding, ordering and filtering places for the screens.
-import { DATUM_SHIFT_MAX_M, metersToPlace } from './datum';
+import { gpsPointOf, metersToPlace } from './datum';
 import { DEGREE_M } from './distance';
 import { foldText } from './text';
 
@@ -16,7 +16,7 @@ function nearestWhere(lists, fix, isWanted) {
   for (const list of lists) {
     for (const place of list.places) {
       // This runs on every fix, and latitude alone rules out most places.
-      const isTooFar = Math.abs(place.latitude - fix.latitude) * DEGREE_M > nearest?.meters + DATUM_SHIFT_MAX_M;
+      const isTooFar = Math.abs(gpsPointOf(place).latitude - fix.latitude) * DEGREE_M > nearest?.meters;
       const meters = isTooFar || !isWanted(place) ? Infinity : metersToPlace(fix, place);
       if (meters < (nearest?.meters ?? Infinity)) nearest = { place, list, meters };
     }
