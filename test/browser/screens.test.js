@@ -33,7 +33,8 @@ const SURVEY = `(async () => {
 
 async function openWithAxe(colorScheme) {
   const sim = await open({ colorScheme, viewport: { width: 320, height: 640 } });
-  await sim.page.addScriptTag({ path: require.resolve('axe-core') });
+  await sim.page.addInitScript({ path: require.resolve('axe-core') });
+  await sim.page.reload();
   return sim;
 }
 
