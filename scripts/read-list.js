@@ -1,13 +1,13 @@
 // Runs the app's own import on a link or a saved reply, to show at once whether Google's format still parses.
 import { existsSync, readFileSync } from 'node:fs';
 
+import { writeListReply } from '../dev/google/writeListReply';
 import { createSimulatedPhone } from '../dev/phone/createSimulatedPhone';
 import { getText } from '../services/device/getText';
 import { createListFetcher } from '../services/importing/createListFetcher';
 import { countryNameOf } from '../utils/countryLabel';
 import { listUrlOf, readListLink } from '../utils/listLink';
 import { pageUrlOf } from '../utils/listReply';
-import { writeListReply } from '../dev/google/writeListReply';
 import { countOf } from '../utils/text';
 import { runCommand, UsageError } from './lib/command';
 

@@ -26,9 +26,9 @@ export default function NearestTile({ lists, onOpen }) {
   }
 
   const { place, list, meters } = nearest;
-  const distance = distanceLabel(meters);
+  const details = `${distanceLabel(meters)} away · ${list.name}`;
   return (
-    <Card heading={HEADING} label={`${HEADING}: ${place.name}, ${distance}`} onPress={() => onOpen(place.id)}>
+    <Card heading={HEADING} label={`${HEADING}: ${place.name}, ${details}`} onPress={() => onOpen(place.id)}>
       <View className="flex-row items-center gap-3">
         <CategoryDisc category={place.category} />
         <View className="flex-1">
@@ -36,7 +36,7 @@ export default function NearestTile({ lists, onOpen }) {
             {place.name}
           </AppText>
           <AppText variant="meta" numberOfLines={1}>
-            {distance} away · {list.name}
+            {details}
           </AppText>
         </View>
       </View>

@@ -23,6 +23,7 @@ async function travel(phone, { fixes }, indexOfId) {
   const alerts = [];
   // A quiet update repeats the places of the notification that it replaces.
   const named = new Set();
+  const isNew = (key) => !named.has(key) && named.add(key);
   let previousSecond = fixes[0][0];
 
   await phone.lock();
@@ -33,9 +34,7 @@ async function travel(phone, { fixes }, indexOfId) {
     previousSecond = t;
     const places = phone.store
       .getState()
-      .sent.flatMap(({ id, placeIds }) =>
-        placeIds.filter((placeId) => named.size < named.add(`${id}/${placeId}`).size),
-      );
+      .sent.flatMap(({ id, placeIds }) => placeIds.filter((placeId) => isNew(`${id}/${placeId}`)));
     if (places.length > 0) alerts.push({ t, places: places.map(indexOfId) });
     phone.store.setState({ sent: [] });
   }

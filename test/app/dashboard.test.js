@@ -24,7 +24,7 @@ test.each([
 test('counts every eligible place as watched, not the regions', async () => {
   await renderApp({ lists: { Long: street(45, 1000, 50) } });
   expect(screen.getByText('45 places watched')).toBeVisible();
-  expect(control('Nearest unvisited: Place 0, 1.0 km')).toBeVisible();
+  expect(control('Nearest unvisited: Place 0, 1.0 km away · Long')).toBeVisible();
 });
 
 test.each([
