@@ -27,7 +27,7 @@ const TESTS = ['**/__tests__/**', 'test/**'];
 const TOOLS = ['*.config.js', 'dev/**', 'plugins/**', 'scripts/**'];
 
 module.exports = [
-  { ignores: ['dist', 'coverage', '**/.expo', 'ios', 'android', '**/*.d.ts'] },
+  { ignores: ['**/dist', 'coverage', '**/.expo', 'ios', 'android', '**/*.d.ts'] },
   ...expoConfig,
   prettierConfig,
   { rules: { 'no-empty': 'error' } },
