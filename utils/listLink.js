@@ -76,7 +76,7 @@ function bestLinkIn(text) {
 }
 
 // The shortest whole id and short-link code seen. Anything shorter before a line break was cut by it.
-const isWhole = (link) => link.id?.length >= 22 || /[\w-]{17}$/.test(link.url ?? '');
+const isWhole = (link) => (link.kind === 'list' ? link.id.length >= 22 : /[\w-]{17}$/.test(link.url ?? ''));
 
 /**
  * Finds the link in whatever the user pasted.

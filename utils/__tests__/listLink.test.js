@@ -28,6 +28,7 @@ const PASTES = [
   (link) => `https://www.google.com/url?q=${encode(link)}&sa=D`,
   (link) => `${link.slice(0, -8)}\n${link.slice(-8)}\nThanks`,
   (link) => `Good food on Google Maps\n> ${link.slice(0, 30)}\r\n> ${link.slice(30)}`,
+  (link) => `${link.slice(0, -3)}\n${link.slice(-3)}`,
   (link) => `${link}\nok`,
 ];
 
