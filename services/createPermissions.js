@@ -25,19 +25,19 @@ export function createPermissions({ locator, notifier, linker, platform, onAsked
     return location.canAsk && location.level === (permission === 'foreground' ? 'none' : 'foreground');
   }
 
-  /** Shows the system's prompt, if it has one to show. Resolves to the access afterwards. */
-  async function ask(permission) {
-    if (await canPrompt(permission)) {
-      await prompts[permission]();
-      onAsked();
-    }
+  async function prompt(permission) {
+    await prompts[permission]();
+    onAsked();
     return read();
   }
+
+  /** Shows the system's prompt, if it has one to show. Resolves to the access afterwards. */
+  const ask = async (permission) => ((await canPrompt(permission)) ? prompt(permission) : store.getState());
 
   /** Prompts where that is still possible, and otherwise opens the system settings. */
   async function obtain(permission) {
     if (await canPrompt(permission)) {
-      const { location } = await ask(permission);
+      const { location } = await prompt(permission);
       // After a restart iOS reports a refused Always as never asked, and then shows no prompt.
       const mayHaveShownNothing = platform === 'ios' && permission === 'background' && location.level !== 'always';
       if (!mayHaveShownNothing) return;

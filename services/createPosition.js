@@ -2,9 +2,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { PHONE_RESOLUTION_M } from '../constants/monitoring';
-import { bestFix } from '../utils/fixes';
+import { canLocate, isUsableFix } from '../utils/fixes';
 
-export function createPosition({ locator, permissions, clock }) {
+export function createPosition({ locator, permissions }) {
   const store = createStore(() => ({ fix: null }));
   let isWanted = false;
   let feed = null;
@@ -12,7 +12,7 @@ export function createPosition({ locator, permissions, clock }) {
   function startFeed() {
     const mine = (feed = { stopping: null, hasShown: false });
     const show = (fix) => {
-      if (feed !== mine || !bestFix([fix], clock.now())) return;
+      if (feed !== mine || !isUsableFix(fix)) return;
       mine.hasShown = true;
       store.setState({ fix });
     };
@@ -26,9 +26,8 @@ export function createPosition({ locator, permissions, clock }) {
 
   function update() {
     const { location } = permissions.store.getState();
-    const canLocate = location?.isSwitchedOn && location.level !== 'none';
-    if (!canLocate) store.setState({ fix: null });
-    if (isWanted && canLocate) {
+    if (!canLocate(location)) store.setState({ fix: null });
+    if (isWanted && canLocate(location)) {
       if (!feed) startFeed();
     } else {
       feed?.stopping.then((stop) => stop?.());

@@ -40,6 +40,8 @@ export const NO_ALERTS = {
 };
 const NO_MARK = { alertedAt: null, isEntered: false, isByWidening: false };
 
+export const isEnteredIn = (marks, id) => Boolean(marks.get(id)?.isEntered);
+
 // A time in the future means that the clock was set back. How long ago it really was is unknown, so it holds nothing.
 const isWithin = (ms, since, now) => since !== null && since <= now && now - since < ms;
 const notAfter = (now, time) => (time === null ? null : Math.min(time, now));

@@ -1,5 +1,6 @@
 // What the screens may claim about monitoring.
 import { PROBLEM_MESSAGES } from '../constants/messages';
+import { canLocate } from './fixes';
 
 /**
  * @param {boolean} isEnabled the monitoring switch
@@ -23,15 +24,15 @@ export function monitorStatusOf(isEnabled, { location, notifications }, { eligib
   }
   const isDenied = location.level === 'none';
   const isOn = isEnabled && !isDenied;
-  const canLocate = location.isSwitchedOn && !isDenied;
+  const isLocating = isOn && canLocate(location);
   const found = {
     // iOS reports the permission as denied while location is off for the whole phone, so that cause comes first.
     'location-off': !location.isSwitchedOn && (isEnabled || isDenied),
     'location-denied': location.isSwitchedOn && isDenied,
-    'location-approximate': isOn && canLocate && !location.isPrecise,
+    'location-approximate': isLocating && !location.isPrecise,
     'notifications-denied': !notifications.isGranted,
     'background-denied': isOn && location.level === 'foreground',
-    [failure]: isOn && canLocate,
+    [failure]: isLocating,
   };
   const problems = Object.keys(PROBLEM_MESSAGES).filter((problem) => found[problem]);
 

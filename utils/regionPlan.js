@@ -1,5 +1,6 @@
 // Chooses the regions that the phone watches, and says when the registered ones must be replaced.
 import { LOCATION_CHANGE_M, REGION_LIMITS, ZONE_ID, ZONE_MAX_M, ZONE_MIN_M } from '../constants/monitoring';
+import { isEnteredIn } from './alertRules';
 import { metersBetween } from './distance';
 
 /**
@@ -26,7 +27,7 @@ export function planRegions({ pins, marks, origin, radiusMeters, platform }) {
   const slots = slotsOn(platform);
   // The widest zone whose Exit still comes before the user can reach this place's circle.
   const zoneShortOf = (pin) => pin.distance - radiusMeters - REGION_LIMITS[platform].lateExitMeters;
-  const isEntered = (pin) => marks.get(pin.id)?.isEntered || (origin?.isGood && pin.distance <= radiusMeters);
+  const isEntered = (pin) => isEnteredIn(marks, pin.id) || (origin?.isGood && pin.distance <= radiusMeters);
 
   // Places that could be reached before the full zone reports its Exit are served first. When all the places nearby
   // fit, that changes nothing and these are simply the nearest.

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -9,25 +9,11 @@ import GoogleMarker from './GoogleMarker';
 const GLIDE_MS = 350;
 
 /** @param {import('./PlaceMap').MapSurfaceProps} props */
-export default function GoogleMapSurface({
-  ref,
-  firstFrame,
-  onFrameChange,
-  markers,
-  selectedKey,
-  onMarkerPress,
-  user,
-}) {
+export default function GoogleMapSurface({ ref, frame, onFrameChange, markers, selectedKey, onMarkerPress, user }) {
   const map = useRef(null);
   const scheme = useIsDark() ? 'dark' : 'light';
   const [edge, fill] = useColors('teal', 'reach');
-  const [frame, setFrame] = useState(firstFrame);
   useImperativeHandle(ref, () => ({ show: (next) => map.current.animateToRegion(next, GLIDE_MS) }), []);
-
-  function handleFrameChange(next) {
-    setFrame(next);
-    onFrameChange(next);
-  }
 
   return (
     <MapView
@@ -38,7 +24,7 @@ export default function GoogleMapSurface({
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
       initialRegion={frame}
-      onRegionChangeComplete={handleFrameChange}
+      onRegionChangeComplete={(next) => onFrameChange(next)}
       showsUserLocation={Boolean(user)}
       showsMyLocationButton={false}
       moveOnMarkerPress={false}

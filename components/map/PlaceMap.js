@@ -15,7 +15,7 @@ import DiscButton from '../DiscButton';
  * What a map component must accept. The entry point hands one in.
  * @typedef {object} MapSurfaceProps
  * @property {React.Ref<{show: (frame: Frame) => void}>} ref
- * @property {Frame} firstFrame
+ * @property {Frame} frame The last that the map reported, or where to open. It is read only when a map is created.
  * @property {(frame: Frame) => void} onFrameChange
  * @property {import('../../utils/mapMarkers').MapMarker[]} markers Each is drawn with MapPin.
  * @property {string | null} selectedKey
@@ -35,8 +35,7 @@ export default function PlaceMap({ lists, listId, focus, selectedId, onOpenPlace
   const radiusMeters = useLibrary((state) => state.settings.radiusMeters);
   const surface = useRef(null);
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const [firstFrame] = useState(() => (focus ? frameAboveSheet(focus) : usefulFrame(placesOf(lists), fix)));
-  const [frame, setFrame] = useState(firstFrame);
+  const [frame, setFrame] = useState(() => (focus ? frameAboveSheet(focus) : usefulFrame(placesOf(lists), fix)));
 
   const framedId = useRef(listId);
   useEffect(() => {
@@ -62,7 +61,7 @@ export default function PlaceMap({ lists, listId, focus, selectedId, onOpenPlace
     <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <MapSurface
         ref={surface}
-        firstFrame={firstFrame}
+        frame={frame}
         onFrameChange={setFrame}
         markers={markers}
         selectedKey={selectedId}

@@ -39,12 +39,12 @@ function LeafletMarker({ map, marker, isSelected, onPress }) {
  * The stand-in for Google's map inside the app.
  * @param {import('../../components/map/PlaceMap').MapSurfaceProps} props
  */
-export default function LeafletSurface({ ref, firstFrame, onFrameChange, markers, selectedKey, onMarkerPress, user }) {
+export default function LeafletSurface({ ref, frame, onFrameChange, markers, selectedKey, onMarkerPress, user }) {
   const [edge, fill] = useColors('teal', 'reach');
   const [map, attach] = useLeafletMap((created) =>
-    created.on('moveend', () => onFrameChange(frameOf(created))).fitBounds(boundsOf(firstFrame)),
+    created.on('moveend', () => onFrameChange(frameOf(created))).fitBounds(boundsOf(frame)),
   );
-  useImperativeHandle(ref, () => ({ show: (frame) => map.fitBounds(boundsOf(frame), { animate: false }) }), [map]);
+  useImperativeHandle(ref, () => ({ show: (next) => map.fitBounds(boundsOf(next), { animate: false }) }), [map]);
 
   useEffect(() => {
     if (!map || !user) return undefined;

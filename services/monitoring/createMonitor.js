@@ -2,7 +2,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ZONE_ID } from '../../constants/monitoring';
-import { bestFix, isFreshFix, isGoodFix, reachOf } from '../../utils/fixes';
+import { isEnteredIn } from '../../utils/alertRules';
+import { bestFix, canLocate, isFreshFix, isGoodFix, isUsableFix, reachOf } from '../../utils/fixes';
 import { surveyPins } from '../../utils/pins';
 import { slotsOn } from '../../utils/regionPlan';
 import { createAlerter } from './createAlerter';
@@ -10,8 +11,6 @@ import { createRegistrar } from './createRegistrar';
 import { createWakeQueue } from './createWakeQueue';
 
 const CHECK_FAILED = { failure: 'check-failed' };
-
-const isEnteredIn = (marks, id) => Boolean(marks.get(id)?.isEntered);
 
 /** A late Enter from a wider circle says nothing about the present one. */
 const enterIdsOf = (events, radiusMeters) =>
@@ -29,8 +28,8 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
   const currentMarks = () => repository.alerts.peek().marks;
 
   async function locate(events, { radiusMeters }) {
-    const asked = bestFix([await locator.getFix(reachOf(radiusMeters))], clock.now());
-    if (isGoodFix(asked, radiusMeters, clock.now())) return asked;
+    const asked = await locator.getFix(reachOf(radiusMeters));
+    if (isUsableFix(asked) && isGoodFix(asked, radiusMeters, clock.now())) return asked;
     return bestFix([asked, ...events.map((event) => event.fix)], clock.now());
   }
 
@@ -76,9 +75,8 @@ export function createMonitor({ repository, permissions, locator, notifier, cloc
         .exclusively(repository.readWatchlist)
         .finally(() => (events = takeEvents()));
       const access = await permissions.read();
-      const canLocate = count > 0 && access.location.level !== 'none' && access.location.isSwitchedOn;
       // Outside the lock: this can take seconds, and edits must not wait for it.
-      const fix = canLocate ? await locate(events, settings) : null;
+      const fix = count > 0 && canLocate(access.location) ? await locate(events, settings) : null;
       await repository.exclusively(async () => {
         // Read again, in case of an edit meanwhile. If that brought the first places, its own wake will find a position.
         const watchlist = await repository.readWatchlist();

@@ -48,12 +48,8 @@ export function createRepository(storage) {
     if (leftovers.length > 0) await storage.multiRemove(leftovers);
   }
 
-  /** Resolves to whether it worked. What it leaves is unreachable, and the next launch or commit tries again. */
-  const sweep = () =>
-    removeLeftovers().then(
-      () => true,
-      () => false,
-    );
+  /** Never rejects. What it leaves is unreachable, and the next launch or commit tries again. */
+  const sweep = () => Promise.allSettled([removeLeftovers()]);
 
   async function save(write) {
     await head.read();

@@ -1,12 +1,11 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
 import MapPin from '../../components/map/MapPin';
 
 /** The map of the tests: a list of pins, with the frame and the user's dot as props to look at. */
-export default function PinListMap({ ref, firstFrame, onFrameChange, markers, onMarkerPress, user }) {
-  const [frame, setFrame] = useState(firstFrame);
-  useImperativeHandle(ref, () => ({ show: (next) => [setFrame, onFrameChange].forEach((tell) => tell(next)) }));
+export default function PinListMap({ ref, frame, onFrameChange, markers, onMarkerPress, user }) {
+  useImperativeHandle(ref, () => ({ show: onFrameChange }));
   return (
     <View testID="map" frame={frame} user={user}>
       {markers.map((marker) => (

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Uniwind } from 'uniwind';
 
 import { loadThemeColors } from '../../../test/support/loadThemeColors';
@@ -18,10 +19,14 @@ loadThemeColors();
 
 const rest = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const native = (type) => screen.UNSAFE_getByType(type);
+
+function FramedSurface(props) {
+  const [frame, setFrame] = useState(frameAround(HOME));
+  return <GoogleMapSurface frame={frame} onFrameChange={setFrame} {...props} />;
+}
+
 const surface = ({ visited = false, ...props } = {}) => (
-  <GoogleMapSurface
-    firstFrame={frameAround(HOME)}
-    onFrameChange={() => {}}
+  <FramedSurface
     markers={[{ key: '7', ...HOME, label: 'Café', color: '#FF9800', place: { category: 'food', visited } }]}
     user={{ ...HOME, radiusMeters: 350 }}
     {...props}
